@@ -1,0 +1,34 @@
+// "Values" and "changes" are both plain objects that map parameter ids to numbers.
+import { KIT_PARAMETERS } from '../constants/parameters.js';
+
+export function filterValues(values, predicate) {
+  return Object.fromEntries(Object.entries(values).filter(([id, value]) => predicate(id, value)));
+}
+
+export function pickValues(values, ids) {
+  return Object.fromEntries(ids.map((id) => [id, values[id]]));
+}
+
+export function countValues(values) {
+  return Object.keys(values).length;
+}
+
+/** The kit parameters of `values` that differ from `savedValues`. */
+export function diffKit(values, savedValues) {
+  const edits = {};
+  for (const { id } of KIT_PARAMETERS) {
+    if (values[id] !== savedValues[id]) edits[id] = values[id];
+  }
+  return edits;
+}
+
+/** Turns `{ tune: 2 }` into `{ 'snare.tune': 2 }`. */
+export function prefixFields(groupId, valuesByField) {
+  return Object.fromEntries(
+    Object.entries(valuesByField).map(([field, value]) => [`${groupId}.${field}`, value]),
+  );
+}
+
+export function getDefaultValues(parameters) {
+  return Object.fromEntries(parameters.map(({ id, defaultValue }) => [id, defaultValue]));
+}
