@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+
+const COLLECTION = 'preferences';
+
+const DEFAULT_PREFERENCES = {
+  isHapticsOn: true,
+  isStrikeToSelectOn: true,
+  favouriteInstrumentIds: [],
+  recentInstrumentIds: [],
+};
+
+/** The user's choices on this phone, stored as one record each. */
+export class PreferenceService {
+  store = createStore(() => DEFAULT_PREFERENCES);
+
+  #records;
+  #notices;
+
+  constructor({ records, notices }) {
+    this.#records = records;
+    this.#notices = notices;
+  }
+
+  async load() {
+    const preferences = await this.#records.readAll(COLLECTION);
+    this.store.setState(Object.fromEntries(preferences.map(({ name, value }) => [name, value])));
+  }
+
+  setPreference(name, value) {
+    this.store.setState({ [name]: value });
+    return this.#records
+      .write({ collection: COLLECTION, id: name }, { name, value })
+      .catch(this.#notices.showError);
+  }
+}

@@ -1,0 +1,79 @@
+import { CatalogService } from './kit/CatalogService.js';
+import { DraftStore } from './kit/DraftStore.js';
+import { EditBuffer } from './kit/EditBuffer.js';
+import { KitCache } from './kit/KitCache.js';
+import { KitEditor } from './kit/KitEditor.js';
+import { PadClipboard } from './kit/PadClipboard.js';
+import { PadSelection } from './kit/PadSelection.js';
+import { SlotService } from './kit/SlotService.js';
+import { SoundService } from './kit/SoundService.js';
+import { ConnectionService } from './link/ConnectionService.js';
+import { DiscoveryService } from './link/DiscoveryService.js';
+import { ModuleLink } from './link/ModuleLink.js';
+import { NoticeService } from './NoticeService.js';
+import { PreferenceService } from './PreferenceService.js';
+import { RecordStore } from './storage/RecordStore.js';
+import { ThrottledWriter } from './storage/ThrottledWriter.js';
+
+/** Builds every service on the device parts that an entry point hands in. */
+export function createServices(device) {
+  const { radio, storage, clock } = device;
+  const notices = new NoticeService({ clock });
+  const records = new RecordStore({ storage, onUnreadable: notices.showError });
+  const writer = new ThrottledWriter({ records, clock, onError: notices.showError });
+  const preferences = new PreferenceService({ records, notices });
+
+  const link = new ModuleLink({ radio, clock });
+  const discovery = new DiscoveryService({ radio });
+  const connection = new ConnectionService({ link, records, notices, clock });
+
+  const catalog = new CatalogService({ link, records, notices, clock });
+  const drafts = new DraftStore({ records, writer });
+  const buffer = new EditBuffer({ link, drafts, notices });
+  const kitCache = new KitCache({ buffer, records, writer });
+  const editor = new KitEditor({ buffer, drafts, notices });
+  const slots = new SlotService({ link, buffer, history: editor.history });
+  const padSelection = new PadSelection({ link, preferences, clock });
+  const padClipboard = new PadClipboard({ buffer, editor });
+  const sounds = new SoundService({ link, editor, preferences, clock });
+
+  /** Reads what the first screens need. It rejects if storage fails, and can be called again. */
+  async function loadStoredData() {
+    await Promise.all([preferences.load(), connection.load(), catalog.load(), drafts.load()]);
+    await kitCache.load();
+  }
+
+  /** Android pauses timers in the background, so nothing may be left waiting on one. */
+  function flushPendingWork() {
+    link.flushParameters();
+    writer.flush();
+  }
+
+  /** Drafts stay, and are offered again if the same module is paired later. */
+  async function forgetModule() {
+    await connection.forgetModule();
+    buffer.clear();
+    await catalog.clear();
+  }
+
+  return {
+    device,
+    notices,
+    records,
+    preferences,
+    link,
+    discovery,
+    connection,
+    catalog,
+    drafts,
+    buffer,
+    editor,
+    slots,
+    padSelection,
+    padClipboard,
+    sounds,
+    loadStoredData,
+    flushPendingWork,
+    forgetModule,
+  };
+}
