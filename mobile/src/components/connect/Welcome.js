@@ -1,0 +1,27 @@
+import { Image } from 'react-native';
+import { styled } from 'styled-components/native';
+import logo from '../../../assets/logo.png';
+import { colors, spacing } from '../../constants/theme.js';
+import { Body, Display } from '../common/typography.js';
+
+export function Welcome() {
+  return (
+    <Box>
+      <Image aria-hidden source={logo} style={LOGO_STYLE} />
+      <Display role="heading" $color={colors.accent}>
+        Lugtone
+      </Display>
+      <Body $color={colors.textSoft} $isCentered>
+        Pick sounds. Tune drums. Play.
+      </Body>
+    </Box>
+  );
+}
+
+const LOGO_STYLE = { width: 96, height: 96 };
+
+const Box = styled.View`
+  align-items: center;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.xl}px 0 ${spacing.lg}px;
+`;

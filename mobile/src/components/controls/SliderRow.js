@@ -1,0 +1,83 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
+import { formatValue, stepValue } from '../../utils/ranges.js';
+import { FieldError } from '../common/FieldError.js';
+import { Fill, Row } from '../common/layout.js';
+import { Body } from '../common/typography.js';
+import { ReadoutContext } from './Readout.js';
+import { SliderTrack } from './SliderTrack.js';
+import { StepButton } from './StepButton.js';
+import { ValueField } from './ValueField.js';
+
+/**
+ * The app's one numeric control: a slider, minus and plus, and a value that can be typed.
+ *
+ * `range` is `{ min, max, step, scale?, unit? }`. `name` is the accessible name, if `label` alone
+ * is too short. `onGestureBegin()` runs when a drag, hold or typing starts, and returns the
+ * function to run when it ends.
+ */
+export function SliderRow({
+  label,
+  name,
+  range,
+  value,
+  onChange,
+  onGestureBegin,
+  disabled = false,
+}) {
+  const accessibleName = name ?? label;
+  const [error, setError] = useState(null);
+  // During a drag only the readout follows `value`; the other parts have no reason to render.
+  const [dragStartValue, setDragStartValue] = useState(null);
+  const restingValue = dragStartValue ?? value;
+
+  const changeValue = useStableCallback((nextValue) => {
+    if (error) setError(null);
+    if (nextValue !== value) onChange(nextValue);
+  });
+  const stepBy = useStableCallback((direction) => changeValue(stepValue(range, value, direction)));
+  const beginDrag = useStableCallback(() => {
+    setDragStartValue(value);
+    const endGesture = onGestureBegin?.();
+    return () => {
+      setDragStartValue(null);
+      endGesture?.();
+    };
+  });
+
+  const shared = {
+    name: accessibleName,
+    range,
+    value: restingValue,
+    disabled,
+    onChange: changeValue,
+  };
+  const stepper = { disabled, onStep: stepBy, onGestureBegin };
+  return (
+    <ReadoutContext value={formatValue(range, value)}>
+      <View>
+        <Row>
+          <Fill>
+            <Body aria-hidden>{label}</Body>
+          </Fill>
+          <ValueField {...shared} onError={setError} onGestureBegin={onGestureBegin} />
+        </Row>
+        <Row>
+          <StepButton
+            {...stepper}
+            icon={Minus}
+            label={`Decrease ${accessibleName}`}
+            direction={-1}
+          />
+          {/* A slider disabled under a finger never reports the release, so it is remounted. */}
+          <SliderTrack key={disabled} {...shared} onStep={stepBy} onGestureBegin={beginDrag} />
+          <StepButton {...stepper} icon={Plus} label={`Increase ${accessibleName}`} direction={1} />
+        </Row>
+        <FieldError message={error} />
+      </View>
+    </ReadoutContext>
+  );
+}

@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, Platform } from 'react-native';
+import { ReactNativeModal } from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants/theme.js';
+
+const FADE_MS = 120;
+
+export function DialogModal({ label, isOpen, onDismiss, children }) {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const margins = {
+    marginHorizontal: spacing.md,
+    marginTop: insets.top + spacing.md,
+    marginBottom: insets.bottom + spacing.md,
+  };
+  return (
+    <ReactNativeModal
+      aria-label={label}
+      isVisible={isOpen}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropColor={colors.background}
+      backdropOpacity={0.8}
+      useNativeDriver={Platform.OS !== 'web'}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      style={margins}
+    >
+      {/* The modal's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={margins.marginTop}
+        pointerEvents="box-none"
+        style={CENTERED_STYLE}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </ReactNativeModal>
+  );
+}
+
+const CENTERED_STYLE = { flex: 1, justifyContent: 'center' };

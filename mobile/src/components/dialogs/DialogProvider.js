@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { DialogContext } from '../../contexts/DialogContext.js';
+import { ChoiceDialog } from './ChoiceDialog.js';
+import { DialogModal } from './DialogModal.js';
+import { MenuDialog } from './MenuDialog.js';
+import { TextDialog } from './TextDialog.js';
+
+/** Hosts every dialog in one modal, because iOS cannot present one while another is closing. */
+export function DialogProvider({ children }) {
+  const [dialogs] = useState(createDialogs);
+  const { dialog, isOpen } = useStore(dialogs.store);
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {dialog && (
+        <DialogModal label={dialog.props.title} isOpen={isOpen} onDismiss={() => dialog.close()}>
+          <dialog.Component key={dialog.id} {...dialog.props} onClose={dialog.close} />
+        </DialogModal>
+      )}
+    </DialogContext>
+  );
+}
+
+function createDialogs() {
+  const store = createStore(() => ({ dialog: null, isOpen: false }));
+  let lastId = 0;
+
+  /** Shows `<Component {...props} onClose />`. Resolves to what it passes to `onClose`. */
+  function open(Component, props) {
+    store.getState().dialog?.close();
+    return new Promise((resolve) => {
+      const id = ++lastId;
+      function close(result) {
+        resolve(result);
+        // Deferred, so that a follow-up dialog takes over the modal without closing it.
+        setTimeout(() => id === lastId && store.setState({ isOpen: false }), 0);
+      }
+      store.setState({ dialog: { id, Component, props, close }, isOpen: true });
+    });
+  }
+
+  // Each resolves to undefined when cancelled.
+  return {
+    store,
+    open,
+    choose: (props) => open(ChoiceDialog, props),
+    promptText: (props) => open(TextDialog, props),
+    confirm: ({ confirmLabel, variant = 'danger', ...props }) =>
+      open(ChoiceDialog, { ...props, choices: [{ label: confirmLabel, value: true, variant }] }),
+    async showMenu(props) {
+      const item = await open(MenuDialog, props);
+      await item?.onSelect();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+// A hook for each service's state. A component renders only when its selector's result changes.
+import { useStore } from 'zustand';
+import { useServices } from '../contexts/ServicesContext.js';
+import { getInstrumentName } from '../utils/parameterText.js';
+
+export const useLink = (selector) => useStore(useServices().link.store, selector);
+export const useConnection = (selector) => useStore(useServices().connection.store, selector);
+export const useDiscovery = (selector) => useStore(useServices().discovery.store, selector);
+export const useCatalog = (selector) => useStore(useServices().catalog.store, selector);
+export const useKit = (selector) => useStore(useServices().buffer.store, selector);
+export const useEditHistory = (selector) => useStore(useServices().editor.history.store, selector);
+
+export const useParameterValue = (parameterId) => useKit((kit) => kit.values[parameterId]);
+
+export function usePreference(name) {
+  return useStore(useServices().preferences.store, (preferences) => preferences[name]);
+}
+
+export function useSelectedPadId() {
+  return useStore(useServices().padSelection.store, ({ padId }) => padId);
+}
+
+/** The pad's instrument, or undefined while instruments load or if the module does not list it. */
+export function usePadInstrument(padId) {
+  const instrumentId = useParameterValue(`${padId}.instrumentId`);
+  return useCatalog(({ instrumentsById }) => instrumentsById.get(instrumentId));
+}
+
+export function usePadInstrumentName(padId) {
+  const instrumentId = useParameterValue(`${padId}.instrumentId`);
+  return useCatalog(({ instrumentsById }) => getInstrumentName(instrumentsById, instrumentId));
+}

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../constants/theme.js';
+
+export function useLayoutSize() {
+  const { width } = useWindowDimensions();
+  return { isTablet: width >= sizes.tabletWidth, isLargeTablet: width >= sizes.largeTabletWidth };
+}

@@ -1,0 +1,36 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { colors } from '../constants/theme.js';
+import { STACK_ROUTES } from './routes.js';
+import { usePreloadedScreens } from './usePreloadedScreens.js';
+
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    card: colors.bar,
+    border: colors.border,
+  },
+};
+
+// The swipe-back gesture is off because it overlaps the sliders.
+const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false, cardStyle: { flex: 1 } };
+
+const getTabNavigator = () => require('./TabNavigator.js').TabNavigator;
+
+export function RootNavigator() {
+  usePreloadedScreens();
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator initialRouteName="Connect" screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" getComponent={getTabNavigator} />
+        {STACK_ROUTES.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+// Screens load on first use, through `getComponent`, which keeps them out of the app's start.
+import Drum from 'lucide-react-native/icons/drum';
+import House from 'lucide-react-native/icons/house';
+
+// prettier-ignore
+export const TAB_ROUTES = [
+  { name: 'Home', label: 'Home', icon: House, getComponent: () => require('../screens/HomeScreen.js').HomeScreen },
+  { name: 'Kits', label: 'Kits', icon: Drum, getComponent: () => require('../screens/KitListScreen.js').KitListScreen },
+];
+
+/** These sit above the tabs, where leaving can be intercepted. */
+// prettier-ignore
+export const STACK_ROUTES = [
+  { name: 'Connect', getComponent: () => require('../screens/ConnectScreen.js').ConnectScreen },
+  { name: 'KitEditor', getComponent: () => require('../screens/KitEditorScreen.js').KitEditorScreen },
+  { name: 'Pad', getComponent: () => require('../screens/PadScreen.js').PadScreen },
+  { name: 'InstrumentPicker', getComponent: () => require('../screens/InstrumentPickerScreen.js').InstrumentPickerScreen },
+];

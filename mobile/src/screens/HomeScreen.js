@@ -1,0 +1,23 @@
+import { Screen } from '../components/common/Screen.js';
+import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { ScrollContent } from '../components/common/ScrollContent.js';
+import { ActiveKitHero } from '../components/home/ActiveKitHero.js';
+import { ConnectionPill } from '../components/home/ConnectionPill.js';
+import { FeatureTiles } from '../components/home/FeatureTiles.js';
+import { KitBanners } from '../components/kit/KitBanners.js';
+import { colors } from '../constants/theme.js';
+
+export function HomeScreen() {
+  return (
+    <Screen isTab>
+      <ScreenHeader isRoot title="Lugtone" titleColor={colors.accent}>
+        <ConnectionPill />
+      </ScreenHeader>
+      <KitBanners />
+      <ScrollContent isWide>
+        <ActiveKitHero />
+        <FeatureTiles />
+      </ScrollContent>
+    </Screen>
+  );
+}
