@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import { BleRadio } from './ble/BleRadio.js';
+import { playHaptic } from './haptics.js';
+import { keepScreenAwake } from './keepScreenAwake.js';
+import { systemClock } from './systemClock.js';
+
+/** The real device parts that App runs on. */
+export function createPhoneDevice() {
+  return {
+    radio: new BleRadio({ storage: AsyncStorage }),
+    storage: AsyncStorage,
+    clock: systemClock,
+    playHaptic,
+    keepScreenAwake,
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
