@@ -1,0 +1,19 @@
+// The browser entry: the real App, on the virtual module and on stand-ins for phone-only parts.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from 'lugtone-mobile/App.js';
+import { createBrowserDevice } from './device/createBrowserDevice.js';
+import { RigShell } from './panel/RigShell.js';
+import { createBrowserRig } from './rig/createBrowserRig.js';
+import { createRigApi } from './rig/createRigApi.js';
+import { startModuleSound } from './sound/startModuleSound.js';
+
+const options = Object.fromEntries(new URLSearchParams(window.location.search));
+const hasPanel = options.panel !== 'off';
+
+const rig = createBrowserRig(options);
+window.rig = createRigApi(rig);
+if (hasPanel) startModuleSound(rig.module);
+
+const app = <App device={createBrowserDevice(rig, options)} />;
+registerRootComponent(() => (hasPanel ? <RigShell rig={rig}>{app}</RigShell> : app));

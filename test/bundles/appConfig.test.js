@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+import { runExpo } from 'lugtone-dev/server/expoCli.js';
+
+const projectDirectory = path.resolve(import.meta.dirname, '../../mobile');
+const config = JSON.parse(
+  await runExpo(['config', '--type', 'introspect', '--json'], projectDirectory),
+);
+const { manifest } = config._internal.modResults.android.manifest;
+const { infoPlist } = config._internal.modResults.ios;
+
+const androidPermissions = manifest['uses-permission']
+  .map((element) => element.$)
+  .filter((attributes) => attributes['tools:node'] !== 'remove');
+
+test('the Android manifest asks only for the permissions that the app uses', () => {
+  const names = androidPermissions.map((attributes) =>
+    attributes['android:name'].split('.').at(-1),
+  );
+  assert.deepEqual(names.sort(), [
+    'ACCESS_NETWORK_STATE',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'VIBRATE',
+  ]);
+});
+
+test('the Android scan is declared as never used for location', () => {
+  const scan = androidPermissions.find((attributes) =>
+    attributes['android:name'].endsWith('_SCAN'),
+  );
+  assert.equal(scan['android:usesPermissionFlags'], 'neverForLocation');
+});
+
+test('iOS explains Bluetooth, and asks for no microphone', () => {
+  assert.match(infoPlist.NSBluetoothAlwaysUsageDescription, /drum module/);
+  assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
+});
+
+test('stored data is included in iOS device backups', () => {
+  assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+});
