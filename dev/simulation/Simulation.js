@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { createServices } from 'lugtone-mobile/src/services/createServices.js';
+import { BlobFileStore } from '../device/BlobFileStore.js';
 import { VirtualModule } from '../module/VirtualModule.js';
 import { ADVERTISEMENT, VirtualRadio } from '../radio/VirtualRadio.js';
 import { createSeededRandom } from './createSeededRandom.js';
@@ -12,6 +14,8 @@ import { SimulatedClock } from './SimulatedClock.js';
 export class Simulation {
   clock = new SimulatedClock();
   storage = new MemoryStorage();
+  /** The phone's files, as Blobs by name. */
+  blobs = new Map();
   app = null;
   radio = null;
 
@@ -49,6 +53,9 @@ export class Simulation {
     this.radio.setFaults(faults);
     const appClock = this.#createAppClock();
     this.app = createServices({
+      files: new BlobFileStore(this.blobs),
+      createId: randomUUID,
+      fetch,
       ...this.#extraDeviceParts,
       radio: this.radio,
       storage,

@@ -7,6 +7,7 @@ export const useLink = (selector) => useStore(useServices().link.store, selector
 export const useConnection = (selector) => useStore(useServices().connection.store, selector);
 export const useDiscovery = (selector) => useStore(useServices().discovery.store, selector);
 export const useCatalog = (selector) => useStore(useServices().catalog.store, selector);
+export const useUserData = (selector) => useStore(useServices().userData.store, selector);
 export const useKit = (selector) => useStore(useServices().buffer.store, selector);
 export const useEditHistory = (selector) => useStore(useServices().editor.history.store, selector);
 

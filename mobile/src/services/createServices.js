@@ -14,6 +14,7 @@ import { NoticeService } from './NoticeService.js';
 import { PreferenceService } from './PreferenceService.js';
 import { RecordStore } from './storage/RecordStore.js';
 import { ThrottledWriter } from './storage/ThrottledWriter.js';
+import { UserData } from './storage/UserData.js';
 
 /** Builds every service on the device parts that an entry point hands in. */
 export function createServices(device) {
@@ -21,6 +22,7 @@ export function createServices(device) {
   const notices = new NoticeService({ clock });
   const records = new RecordStore({ storage, onUnreadable: notices.showError });
   const writer = new ThrottledWriter({ records, clock, onError: notices.showError });
+  const userData = new UserData({ records, clock });
   const preferences = new PreferenceService({ records, notices });
 
   const link = new ModuleLink({ radio, clock });
@@ -60,6 +62,7 @@ export function createServices(device) {
     device,
     notices,
     records,
+    userData,
     preferences,
     link,
     discovery,

@@ -1,0 +1,79 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+
+/**
+ * The file interface of docs/architecture.md. Names are relative to the app's document directory,
+ * because iOS moves that directory when the app is updated.
+ */
+export const fileStore = {
+  async importFile(sourceUri, name) {
+    await new File(sourceUri).move(prepareFile(name));
+  },
+
+  async getSize(name) {
+    const file = getFile(name);
+    return file.exists ? file.size : null;
+  },
+
+  async getUri(name) {
+    return getFile(name).uri;
+  },
+
+  async readBytes(name, offset, length) {
+    const handle = getFile(name).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  /** Streams the file through native code. blob-util takes a path, not a URI. */
+  async computeSha256(name) {
+    const path = decodeURIComponent(getFile(name).uri.replace(/^file:\/\//, ''));
+    return ReactNativeBlobUtil.fs.hash(path, 'sha256');
+  },
+
+  async removeFile(name) {
+    const file = getFile(name);
+    if (file.exists) file.delete();
+  },
+
+  async downloadFile(url, name, { headers, signal, onProgress }) {
+    try {
+      await File.downloadFileAsync(url, prepareFile(name), {
+        headers,
+        signal,
+        idempotent: true,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    } catch (error) {
+      // Android streams into the target, so a failure leaves part of the file.
+      await fileStore.removeFile(name);
+      throw error;
+    }
+  },
+
+  async uploadFile(url, name, { headers, signal, onProgress }) {
+    const { status, body } = await getFile(name).upload(url, {
+      httpMethod: 'PUT',
+      // A background session on iOS waits for a connection instead of failing.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    });
+    return { status, body };
+  },
+};
+
+function getFile(name) {
+  return new File(Paths.document, name);
+}
+
+function prepareFile(name) {
+  const file = getFile(name);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}

@@ -1,0 +1,1 @@
+jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() } }));
