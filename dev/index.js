@@ -15,5 +15,14 @@ const rig = createBrowserRig(options);
 window.rig = createRigApi(rig);
 if (hasPanel) startModuleSound(rig.module);
 
-const app = <App device={createBrowserDevice(rig, options)} />;
-registerRootComponent(() => (hasPanel ? <RigShell rig={rig}>{app}</RigShell> : app));
+const device = createBrowserDevice(rig, options);
+const app = <App device={device} />;
+registerRootComponent(() =>
+  hasPanel ? (
+    <RigShell rig={rig} device={device}>
+      {app}
+    </RigShell>
+  ) : (
+    app
+  ),
+);

@@ -4,9 +4,12 @@ import { del, get, set } from 'idb-keyval';
 import { playHaptic } from 'lugtone-mobile/src/device/haptics.js';
 import { keepScreenAwake } from 'lugtone-mobile/src/device/keepScreenAwake.js';
 import { BlobFileStore } from './BlobFileStore.js';
+import { createAccountParts } from './createAccountParts.js';
+import { createFirmwareParts } from './createFirmwareParts.js';
+import { createStageParts } from './createStageParts.js';
 
 /** The real adapters that work in a browser, and stand-ins for the rest. */
-export function createBrowserDevice({ radio, clock }) {
+export function createBrowserDevice({ radio, clock }, options) {
   return {
     radio,
     storage: AsyncStorage,
@@ -18,5 +21,8 @@ export function createBrowserDevice({ radio, clock }) {
     keepScreenAwake,
     // Stands for a user who grants the permission in the system's settings and comes back.
     openSystemSettings: () => radio.setState('ready'),
+    ...createStageParts(options),
+    ...createFirmwareParts(options),
+    ...createAccountParts(options),
   };
 }

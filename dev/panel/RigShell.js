@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { FaultsSection } from './FaultsSection.js';
+import { MailSection } from './MailSection.js';
 import { ModuleSection } from './ModuleSection.js';
+import { SampleSection } from './SampleSection.js';
 import './panel.css';
 
 /** Puts the virtual module's panel beside the app, or in a drawer on a narrow window. */
-export function RigShell({ rig, children }) {
+export function RigShell({ rig, device, children }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <div className="rig-shell">
@@ -16,6 +18,8 @@ export function RigShell({ rig, children }) {
         <div className="rig-panel">
           <ModuleSection module={rig.module} />
           <FaultsSection module={rig.module} radio={rig.radio} />
+          <SampleSection device={device} />
+          <MailSection />
         </div>
       </aside>
     </div>

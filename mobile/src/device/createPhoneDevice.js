@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { BleRadio } from './ble/BleRadio.js';
+import { createAccountParts } from './createAccountParts.js';
+import { createFirmwareParts } from './createFirmwareParts.js';
+import { createStageParts } from './createStageParts.js';
 import { fileStore } from './fileStore.js';
 import { playHaptic } from './haptics.js';
 import { keepScreenAwake } from './keepScreenAwake.js';
@@ -19,5 +22,8 @@ export function createPhoneDevice() {
     playHaptic,
     keepScreenAwake,
     openSystemSettings: () => Linking.openSettings(),
+    ...createStageParts(),
+    ...createFirmwareParts(),
+    ...createAccountParts(),
   };
 }

@@ -1,11 +1,16 @@
 // Screens load on first use, through `getComponent`, which keeps them out of the app's start.
 import Drum from 'lucide-react-native/icons/drum';
 import House from 'lucide-react-native/icons/house';
+import { ACCOUNT_ROUTES } from './accountRoutes.js';
+import { FIRMWARE_ROUTES } from './firmwareRoutes.js';
+import { STAGE_ROUTES, STAGE_TABS } from './stageRoutes.js';
+import { TRAINING_ROUTES } from './trainingRoutes.js';
 
 // prettier-ignore
 export const TAB_ROUTES = [
   { name: 'Home', label: 'Home', icon: House, getComponent: () => require('../screens/HomeScreen.js').HomeScreen },
   { name: 'Kits', label: 'Kits', icon: Drum, getComponent: () => require('../screens/KitListScreen.js').KitListScreen },
+  ...STAGE_TABS,
 ];
 
 /** These sit above the tabs, where leaving can be intercepted. */
@@ -15,4 +20,8 @@ export const STACK_ROUTES = [
   { name: 'KitEditor', getComponent: () => require('../screens/KitEditorScreen.js').KitEditorScreen },
   { name: 'Pad', getComponent: () => require('../screens/PadScreen.js').PadScreen },
   { name: 'InstrumentPicker', getComponent: () => require('../screens/InstrumentPickerScreen.js').InstrumentPickerScreen },
+  ...STAGE_ROUTES,
+  ...TRAINING_ROUTES,
+  ...FIRMWARE_ROUTES,
+  ...ACCOUNT_ROUTES,
 ];

@@ -1,3 +1,5 @@
+import { createAccountServices } from './account/createAccountServices.js';
+import { createFirmwareServices } from './firmware/createFirmwareServices.js';
 import { CatalogService } from './kit/CatalogService.js';
 import { DraftStore } from './kit/DraftStore.js';
 import { EditBuffer } from './kit/EditBuffer.js';
@@ -12,9 +14,11 @@ import { DiscoveryService } from './link/DiscoveryService.js';
 import { ModuleLink } from './link/ModuleLink.js';
 import { NoticeService } from './NoticeService.js';
 import { PreferenceService } from './PreferenceService.js';
+import { createStageServices } from './stage/createStageServices.js';
 import { RecordStore } from './storage/RecordStore.js';
 import { ThrottledWriter } from './storage/ThrottledWriter.js';
 import { UserData } from './storage/UserData.js';
+import { createTrainingServices } from './training/createTrainingServices.js';
 
 /** Builds every service on the device parts that an entry point hands in. */
 export function createServices(device) {
@@ -58,7 +62,7 @@ export function createServices(device) {
     await catalog.clear();
   }
 
-  return {
+  const core = {
     device,
     notices,
     records,
@@ -78,5 +82,12 @@ export function createServices(device) {
     loadStoredData,
     flushPendingWork,
     forgetModule,
+  };
+  return {
+    ...core,
+    ...createStageServices(core),
+    ...createTrainingServices(core),
+    ...createFirmwareServices(core),
+    ...createAccountServices(core),
   };
 }

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import Cable from 'lucide-react-native/icons/cable';
 import Drum from 'lucide-react-native/icons/drum';
+import Library from 'lucide-react-native/icons/library';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Settings from 'lucide-react-native/icons/settings';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Timer from 'lucide-react-native/icons/timer';
 import { styled } from 'styled-components/native';
 import { featureColors, spacing } from '../../constants/theme.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
@@ -9,7 +16,16 @@ import { PressSpring } from '../common/PressSpring.js';
 import { Touchable } from '../common/Touchable.js';
 import { Strong } from '../common/typography.js';
 
-const TILES = [{ label: 'Kits', route: 'Kits', icon: Drum, color: featureColors.kits }];
+const TILES = [
+  { label: 'Kits', route: 'Kits', icon: Drum, color: featureColors.kits },
+  { label: 'Mixer', route: 'Mixer', icon: SlidersVertical, color: featureColors.mixer },
+  { label: 'Effects', route: 'Effects', icon: Sparkles, color: featureColors.effects },
+  { label: 'Training', route: 'Training', icon: Timer, color: featureColors.training },
+  { label: 'Library', route: 'Library', icon: Library, color: featureColors.library },
+  { label: 'On Stage', route: 'OnStage', icon: ListMusic, color: featureColors.stage },
+  { label: 'Routing', route: 'Routing', icon: Cable, color: featureColors.routing },
+  { label: 'Settings', route: 'Settings', icon: Settings, color: featureColors.settings },
+];
 
 export function FeatureTiles() {
   const navigation = useNavigation();

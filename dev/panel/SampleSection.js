@@ -1,0 +1,3 @@
+export function SampleSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const STAGE_ROUTES = [];
+
+export const STAGE_TABS = [];
