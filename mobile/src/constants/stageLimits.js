@@ -7,9 +7,6 @@ export const MAX_MEDIA_TITLE_LENGTH = 200;
 export const MAX_SONGS_PER_SETLIST = 200;
 export const MAX_CHARTS_PER_SONG = 50;
 export const MAX_MEDIA_BYTES = 200 * 1024 * 1024;
-
-export const MIN_TEMPO_BPM = 30;
-export const MAX_TEMPO_BPM = 300;
 export const MAX_VOLUME = 127;
 
 export const MEDIA_KIND_BY_EXTENSION = { pdf: 'pdf', mp3: 'audio', wav: 'audio', m4a: 'audio' };
