@@ -11,6 +11,11 @@ export class BlobFileStore {
   async importFile(sourceUri, name) {
     const response = await fetch(sourceUri);
     await this.#blobs.set(name, await response.blob());
+    await this.removePickedFile(sourceUri);
+  }
+
+  async removePickedFile(sourceUri) {
+    URL.revokeObjectURL(sourceUri);
   }
 
   async getSize(name) {

@@ -10,6 +10,10 @@ export const fileStore = {
     await new File(sourceUri).move(prepareFile(name));
   },
 
+  async removePickedFile(sourceUri) {
+    deleteIfPresent(new File(sourceUri));
+  },
+
   async getSize(name) {
     const file = getFile(name);
     return file.exists ? file.size : null;
@@ -36,8 +40,7 @@ export const fileStore = {
   },
 
   async removeFile(name) {
-    const file = getFile(name);
-    if (file.exists) file.delete();
+    deleteIfPresent(getFile(name));
   },
 
   async downloadFile(url, name, { headers, signal, onProgress }) {
@@ -76,4 +79,8 @@ function prepareFile(name) {
   const file = getFile(name);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function deleteIfPresent(file) {
+  if (file.exists) file.delete();
 }

@@ -1,0 +1,26 @@
+import { ChartPager } from '../components/chart/ChartPager.js';
+import { Screen } from '../components/common/Screen.js';
+import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { useServices } from '../contexts/ServicesContext.js';
+import { useMediaItem } from '../hooks/stageStores.js';
+import { useAction } from '../hooks/useAction.js';
+import { useScreenAwake } from '../hooks/useScreenAwake.js';
+
+export function ChartScreen({ route }) {
+  const { chartId } = route.params;
+  const { library } = useServices();
+  const runAction = useAction();
+  const { title, lastPage } = useMediaItem(chartId);
+  useScreenAwake();
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} overline="Chart" />
+      <ChartPager
+        chartIds={[chartId]}
+        initialPage={lastPage}
+        onPageChange={(page) => runAction(() => library.setLastPage(chartId, page))}
+      />
+    </Screen>
+  );
+}
