@@ -2,11 +2,15 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from 'lugtone-mobile/App.js';
+import { enableScreens } from 'react-native-screens';
 import { createBrowserDevice } from './device/createBrowserDevice.js';
 import { RigShell } from './panel/RigShell.js';
 import { createBrowserRig } from './rig/createBrowserRig.js';
 import { createRigApi } from './rig/createRigApi.js';
 import { startModuleSound } from './sound/startModuleSound.js';
+
+// Hides covered screens as a phone does. In a browser this is off by default.
+enableScreens();
 
 const options = Object.fromEntries(new URLSearchParams(window.location.search));
 const hasPanel = options.panel !== 'off';
@@ -17,12 +21,15 @@ if (hasPanel) startModuleSound(rig.module);
 
 const device = createBrowserDevice(rig, options);
 const app = <App device={device} />;
-registerRootComponent(() =>
-  hasPanel ? (
-    <RigShell rig={rig} device={device}>
-      {app}
-    </RigShell>
-  ) : (
-    app
-  ),
+registerRootComponent(
+  options.baseline === 'slider'
+    ? require('./BareSlider.js').BareSlider
+    : () =>
+        hasPanel ? (
+          <RigShell rig={rig} device={device}>
+            {app}
+          </RigShell>
+        ) : (
+          app
+        ),
 );

@@ -1,4 +1,4 @@
-import { PADS } from 'lugtone-mobile/src/constants/pads.js';
+import { isPadSilenced } from 'lugtone-mobile/src/utils/values.js';
 import { createCompressor, createEq, createReverb, connectInSeries } from './effects.js';
 import { createClickVoice, createDrumVoice } from './voices.js';
 
@@ -24,16 +24,11 @@ function createOutput(module) {
   const getGain = (id) => (getValue(id) / MAX_LEVEL) ** 2;
   const isRouted = (sourceId) => getValue(`module.route.${sourceId}.headphones`) === 1;
 
-  function isAudible(padId) {
-    const hasSolo = PADS.some(({ id }) => getValue(`${id}.solo`));
-    return isRouted(padId) && !getValue(`${padId}.mute`) && (!hasSolo || getValue(`${padId}.solo`));
-  }
-
   function playHit({ padId, velocity }) {
     const instrument = module.instruments.find(
       ({ id }) => id === getValue(`${padId}.instrumentId`),
     );
-    if (!instrument || !isAudible(padId)) return;
+    if (!instrument || !isRouted(padId) || isPadSilenced(module.kits.editBuffer, padId)) return;
     const settings = {
       tune: getValue(`${padId}.tune`),
       decay: getValue(`${padId}.decay`),

@@ -8,9 +8,9 @@ export const ROUTE_SOURCES = [
 ];
 
 export const ROUTE_OUTPUTS = [
-  { id: 'main', name: 'Main L/R', isOnByDefault: true },
-  { id: 'headphones', name: 'Headphones', isOnByDefault: true },
-  { id: 'direct1', name: 'Direct 1', isOnByDefault: false },
-  { id: 'direct2', name: 'Direct 2', isOnByDefault: false },
+  { id: 'main', name: 'Main L/R', narrowName: 'Main\nL/R', isOnByDefault: true },
+  { id: 'headphones', name: 'Headphones', narrowName: 'Head-\nphones', isOnByDefault: true },
+  { id: 'direct1', name: 'Direct 1', narrowName: 'Direct\n1', isOnByDefault: false },
+  { id: 'direct2', name: 'Direct 2', narrowName: 'Direct\n2', isOnByDefault: false },
   { id: 'usb', name: 'USB', isOnByDefault: true },
 ];

@@ -70,6 +70,8 @@ export const sizes = {
   column: 720,
   tabletWidth: 768,
   largeTabletWidth: 1080,
+  /** Below this height, the window is a phone on its side. */
+  shortHeight: 500,
 };
 
 export const fonts = {

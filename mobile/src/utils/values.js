@@ -1,4 +1,5 @@
 // "Values" and "changes" are both plain objects that map parameter ids to numbers.
+import { PADS } from '../constants/pads.js';
 import { KIT_PARAMETERS } from '../constants/parameters.js';
 
 export function filterValues(values, predicate) {
@@ -31,4 +32,10 @@ export function prefixFields(groupId, valuesByField) {
 
 export function getDefaultValues(parameters) {
   return Object.fromEntries(parameters.map(({ id, defaultValue }) => [id, defaultValue]));
+}
+
+/** Whether a pad is muted, or left out by another pad's solo. Mute beats solo. */
+export function isPadSilenced(values, padId) {
+  const hasSolo = PADS.some(({ id }) => values[`${id}.solo`] === 1);
+  return values[`${padId}.mute`] === 1 || (hasSolo && values[`${padId}.solo`] !== 1);
 }

@@ -15,6 +15,13 @@ export function Chip({ label, dotColor, isSelected, role, ...props }) {
   );
 }
 
+/** Wraps `radio` chips. Give it an `aria-label`. */
+export const ChipGroup = styled.View.attrs({ role: 'radiogroup' })`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${spacing.sm}px;
+`;
+
 const Pill = styled(Touchable)`
   flex-direction: row;
   align-items: center;

@@ -1,24 +1,36 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { spacing } from '../../constants/theme.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { Chip } from './Chip.js';
 import { Row } from './layout.js';
 
-/** How much stays visible to the left of the selected chip. */
-const LEADING_SPACE = 110;
+/** How much stays visible to the right of the selected chip. */
+const TRAILING_SPACE = 72;
 
 /** A sideways list of `{ id, name, color? }` tabs that keeps the selected one in view. */
 export function ChipBar({ label, options, selectedId, onSelect }) {
   const scrollRef = useRef(null);
-  const offsetsRef = useRef(new Map());
+  const barWidthRef = useRef(0);
+  const chipEndsRef = useRef(new Map());
 
-  useEffect(() => {
-    scrollToOffset(scrollRef.current, offsetsRef.current.get(selectedId), true);
-  }, [selectedId]);
+  const revealSelected = useStableCallback((animated) => {
+    const chipEnd = chipEndsRef.current.get(selectedId);
+    if (chipEnd === undefined || barWidthRef.current === 0) return;
+    const x = Math.max(0, chipEnd + TRAILING_SPACE - barWidthRef.current);
+    scrollRef.current?.scrollTo({ x, animated });
+  });
 
-  function handleChipLayout(id, { x }) {
-    offsetsRef.current.set(id, x);
-    if (id === selectedId) scrollToOffset(scrollRef.current, x, false);
+  useEffect(() => revealSelected(true), [selectedId, revealSelected]);
+
+  function handleBarLayout({ nativeEvent }) {
+    barWidthRef.current = nativeEvent.layout.width;
+    revealSelected(false);
+  }
+
+  function handleChipLayout(id, { x, width }) {
+    chipEndsRef.current.set(id, x + width);
+    if (id === selectedId) revealSelected(false);
   }
 
   return (
@@ -29,6 +41,7 @@ export function ChipBar({ label, options, selectedId, onSelect }) {
       keyboardShouldPersistTaps="handled"
       style={BAR_STYLE}
       contentContainerStyle={CONTENT_STYLE}
+      onLayout={handleBarLayout}
     >
       <Row role="tablist" aria-label={label}>
         {options.map(({ id, name, color }) => (
@@ -45,11 +58,6 @@ export function ChipBar({ label, options, selectedId, onSelect }) {
       </Row>
     </ScrollView>
   );
-}
-
-function scrollToOffset(scrollView, offset, animated) {
-  if (offset !== undefined)
-    scrollView?.scrollTo({ x: Math.max(0, offset - LEADING_SPACE), animated });
 }
 
 const BAR_STYLE = { flexGrow: 0, flexShrink: 0 };

@@ -17,7 +17,7 @@ export function ScreenHeader({ title, titleColor, overline, isRoot = false, chil
       )}
       <Fill>
         {overline ? <Overline numberOfLines={1}>{overline}</Overline> : null}
-        <Heading role="heading" numberOfLines={1} $color={titleColor}>
+        <Heading role="heading" numberOfLines={2} $color={titleColor}>
           {title}
         </Heading>
       </Fill>

@@ -6,6 +6,7 @@ import { COLUMN_STYLE } from './layout.js';
 export function ScrollContent({ isWide = false, ...props }) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={isWide ? WIDE_STYLE : NARROW_STYLE}
       {...props}

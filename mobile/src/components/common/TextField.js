@@ -24,6 +24,7 @@ export const Input = styled.TextInput.attrs({
   padding: ${spacing.sm}px ${spacing.gap}px;
   border: 1px solid ${({ $hasError }) => ($hasError ? colors.error : colors.track)};
   border-radius: ${radii.md}px;
+  outline-offset: -1px;
   background-color: ${colors.card};
   font-family: ${fonts.regular};
   font-size: 16px;

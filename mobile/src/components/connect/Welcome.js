@@ -2,9 +2,17 @@ import { Image } from 'react-native';
 import { styled } from 'styled-components/native';
 import logo from '../../../assets/logo.png';
 import { colors, spacing } from '../../constants/theme.js';
-import { Body, Display } from '../common/typography.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
+import { Body, Display, Headline } from '../common/typography.js';
 
 export function Welcome() {
+  const { isShort } = useLayoutSize();
+  if (isShort)
+    return (
+      <Headline role="heading" $color={colors.accent} style={SHORT_STYLE}>
+        Lugtone
+      </Headline>
+    );
   return (
     <Box>
       <Image aria-hidden source={logo} style={LOGO_STYLE} />
@@ -18,6 +26,7 @@ export function Welcome() {
   );
 }
 
+const SHORT_STYLE = { marginTop: spacing.md };
 const LOGO_STYLE = { width: 96, height: 96 };
 
 const Box = styled.View`

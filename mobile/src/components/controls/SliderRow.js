@@ -15,9 +15,9 @@ import { ValueField } from './ValueField.js';
 /**
  * The app's one numeric control: a slider, minus and plus, and a value that can be typed.
  *
- * `range` is `{ min, max, step, scale?, unit? }`. `name` is the accessible name, if `label` alone
- * is too short. `onGestureBegin()` runs when a drag, hold or typing starts, and returns the
- * function to run when it ends.
+ * `range` is `{ min, max, step, scale?, unit? }`. `label` is text or an element, and `name` the
+ * accessible name where `label` is not enough. `onGestureBegin()` runs when a drag, hold or typing
+ * starts, and returns the function to run when it ends.
  */
 export function SliderRow({
   label,
@@ -60,9 +60,7 @@ export function SliderRow({
     <ReadoutContext value={formatValue(range, value)}>
       <View>
         <Row>
-          <Fill>
-            <Body aria-hidden>{label}</Body>
-          </Fill>
+          <Fill>{typeof label === 'string' ? <Body aria-hidden>{label}</Body> : label}</Fill>
           <ValueField {...shared} onError={setError} onGestureBegin={onGestureBegin} />
         </Row>
         <Row>

@@ -29,19 +29,16 @@ const TILES = [
 
 export function FeatureTiles() {
   const navigation = useNavigation();
-  const { isTablet } = useLayoutSize();
+  const { isTablet, isShort } = useLayoutSize();
+  const isLarge = isTablet && !isShort;
   return (
     <Grid>
       {TILES.map(({ label, route, icon, color }) => (
         <PressSpring key={route} style={isTablet ? QUARTER_STYLE : HALF_STYLE}>
           {(pressHandlers) => (
-            <Tile
-              $isTablet={isTablet}
-              onPress={() => navigation.navigate(route)}
-              {...pressHandlers}
-            >
-              <IconDisc icon={icon} color={color} size={isTablet ? 64 : 48} />
-              <Strong numberOfLines={1}>{label}</Strong>
+            <Tile $isLarge={isLarge} onPress={() => navigation.navigate(route)} {...pressHandlers}>
+              <IconDisc icon={icon} color={color} size={isLarge ? 64 : 44} />
+              <Strong style={LABEL_STYLE}>{label}</Strong>
             </Tile>
           )}
         </PressSpring>
@@ -50,6 +47,7 @@ export function FeatureTiles() {
   );
 }
 
+const LABEL_STYLE = { flexShrink: 1 };
 const HALF_STYLE = { flexBasis: '40%', flexGrow: 1 };
 const QUARTER_STYLE = { flexBasis: '22%', flexGrow: 1 };
 
@@ -61,8 +59,8 @@ const Grid = styled.View`
 
 const Tile = styled(Touchable)`
   ${glassSurface}
-  flex-direction: ${({ $isTablet }) => ($isTablet ? 'column' : 'row')};
+  flex-direction: ${({ $isLarge }) => ($isLarge ? 'column' : 'row')};
   align-items: center;
   gap: ${spacing.gap}px;
-  padding: ${({ $isTablet }) => ($isTablet ? spacing.xxl : 20)}px ${spacing.gap}px;
+  padding: ${({ $isLarge }) => ($isLarge ? spacing.xxl : 20)}px ${spacing.gap}px;
 `;

@@ -20,7 +20,7 @@ export function KitBanners() {
   if (isOnline && lostCount === 0) return null;
   return (
     <Stack>
-      <OfflineBanner />
+      <OfflineBanner consequence="Read-only for now." />
       {lostCount > 0 && (
         <Banner
           icon={History}

@@ -16,7 +16,7 @@ export function KitRow({ entry, ...rowProps }) {
   return (
     <SelectableRow {...rowProps}>
       <Caption style={SLOT_STYLE}>{formatSlot(slot)}</Caption>
-      <Body numberOfLines={1} style={NAME_STYLE}>
+      <Body numberOfLines={2} style={NAME_STYLE}>
         {name}
       </Body>
       {hasDraft && <Caption $color={colors.accent}>Edited</Caption>}

@@ -1,9 +1,7 @@
-import { styled } from 'styled-components/native';
-import { spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useParameter } from '../../hooks/useParameter.js';
 import { formatNote, listReachableNotes } from '../../utils/pitch.js';
-import { Chip } from '../common/Chip.js';
+import { Chip, ChipGroup } from '../common/Chip.js';
 import { DialogFrame } from '../dialogs/DialogFrame.js';
 
 /** The notes within reach of the pad's instrument. A tap tunes the pad and sounds it. */
@@ -18,7 +16,7 @@ export function NoteDialog({ title, padId, instrument, onClose }) {
 
   return (
     <DialogFrame title={title} onClose={onClose}>
-      <Grid role="radiogroup" aria-label="Note">
+      <ChipGroup aria-label="Note">
         {listReachableNotes(instrument.pitchHz).map(({ note, tune }) => (
           <Chip
             key={note}
@@ -30,15 +28,9 @@ export function NoteDialog({ title, padId, instrument, onClose }) {
             onPress={() => selectTune(tune)}
           />
         ))}
-      </Grid>
+      </ChipGroup>
     </DialogFrame>
   );
 }
 
 const CHIP_STYLE = { width: '17.5%', paddingLeft: 0, paddingRight: 0 };
-
-const Grid = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  gap: ${spacing.sm}px;
-`;

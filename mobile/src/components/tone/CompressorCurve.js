@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { styled } from 'styled-components/native';
-import { colors, radii } from '../../constants/theme.js';
+import { colors, radii, spacing } from '../../constants/theme.js';
 import { useParameterValue } from '../../hooks/stores.js';
 import { toFraction } from '../../utils/ranges.js';
+import { Caption } from '../common/typography.js';
 
 const INPUT_RANGE_DB = { min: -48, max: 0 };
 /** Leaves room above 0 dB for makeup gain. */
@@ -43,9 +44,12 @@ export function CompressorCurve({ groupId, style }) {
         />
         <Circle cx={knee[0]} cy={knee[1]} r={5} fill={isOn ? colors.text : colors.textMuted} />
       </Svg>
+      {!isOn && <Caption style={HINT_STYLE}>Off: not heard</Caption>}
     </Well>
   );
 }
+
+const HINT_STYLE = { position: 'absolute', top: spacing.sm, left: spacing.gap };
 
 const Well = styled.View`
   overflow: hidden;
