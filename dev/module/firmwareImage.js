@@ -19,5 +19,9 @@ export function createFirmwareImage(version, sizeBytes) {
 /** Returns null if `image` is not firmware for this module. */
 export function readImageVersion(image) {
   if (String.fromCharCode(...image.subarray(0, MAGIC.length)) !== MAGIC) return null;
-  return new ByteReader(image.subarray(MAGIC.length)).readString();
+  try {
+    return new ByteReader(image.subarray(MAGIC.length)).readString();
+  } catch {
+    return null;
+  }
 }

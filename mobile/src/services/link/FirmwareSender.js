@@ -1,8 +1,12 @@
-import { FIRMWARE_WINDOW_CHUNKS } from '../../constants/protocol.js';
+import { FIRMWARE_WINDOW_CHUNKS, SHA256_BYTES } from '../../constants/protocol.js';
 import { getPayloadCapacity } from '../protocol/messages.js';
 import { createLinkError } from './linkErrors.js';
 import { ACK_TIMEOUT_MS } from './retryPolicy.js';
 
+/** The offset of the stream's end, which counts the hash too, must fit a `u24`. */
+export const MAX_IMAGE_BYTES = 0xffffff - SHA256_BYTES;
+
+/** Outlasts the 5 silent seconds that a phone can take to report a drop. */
 const MAX_STALLS = 6;
 /** This many progress reports in a row at one offset mean that the chunk there was lost. */
 const REPEATS_BEFORE_RESEND = 4;
@@ -23,6 +27,7 @@ export class FirmwareSender {
 
   /** Resolves once the module holds all of `stream`. `onProgress` gets a fraction, 0 to 1. */
   send(stream, startOffset, onProgress) {
+    onProgress(Math.min(1, startOffset / stream.length));
     if (startOffset >= stream.length) return Promise.resolve();
     return new Promise((resolve, reject) => {
       this.#upload = {

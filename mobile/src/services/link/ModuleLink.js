@@ -150,15 +150,25 @@ export class ModuleLink {
   async sendFirmware({ image, sha256, onProgress }) {
     const session = this.#session;
     if (!session) throw createLinkError('disconnected', 'sendFirmware needs a connection');
-    const { partialImage } = await session.reader.read(RESOURCE.identity, decodeIdentity);
+    // An unanswered request leaves the module's mode unknown, and only a new handshake tells it.
+    const disconnectOnTimeout = (error) => {
+      if (error.code !== 'timeout') throw error;
+      this.disconnect();
+      throw createLinkError('disconnected', 'Disconnected after a timeout', error);
+    };
+    const sendCommand = (command) => session.commands.send(command).catch(disconnectOnTimeout);
+
+    const { partialImage } = await session.reader
+      .read(RESOURCE.identity, decodeIdentity)
+      .catch(disconnectOnTimeout);
     const canResume = partialImage?.sha256 === sha256;
-    if (!canResume) await session.commands.send({ type: 'beginFirmware', sizeBytes: image.length });
+    if (!canResume) await sendCommand({ type: 'beginFirmware', sizeBytes: image.length });
     if (session !== this.#session) throw createLinkError('disconnected', 'The connection closed');
     this.store.setState({ mode: 'bootLoader' });
 
     const stream = concatBytes(hexToBytes(sha256), image);
     await session.firmware.send(stream, canResume ? partialImage.offset : 0, onProgress);
-    await session.commands.send({ type: 'commitFirmware' });
+    await sendCommand({ type: 'commitFirmware' });
   }
 
   async #performHandshake(session, moduleId) {
