@@ -33,7 +33,7 @@ export class Simulation {
     return simulation;
   }
 
-  /** `device` adds parts to the radio, storage and clock. */
+  /** `device` adds or replaces parts. Without its `serverUrls`, the app calls no server. */
   constructor({ profileName = 'typical', seed = 1, moduleOptions, device } = {}) {
     this.#profileName = profileName;
     this.#random = createSeededRandom(seed);
@@ -56,6 +56,7 @@ export class Simulation {
       files: new BlobFileStore(this.blobs),
       createId: randomUUID,
       fetch,
+      serverUrls: { backend: null, firmware: null },
       ...this.#extraDeviceParts,
       radio: this.radio,
       storage,

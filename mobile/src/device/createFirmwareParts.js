@@ -1,3 +1,6 @@
+import { getBatteryPercent } from './battery.js';
+import { notifications } from './notifications.js';
+
 export function createFirmwareParts() {
-  return {};
+  return { notifications, getBatteryPercent };
 }

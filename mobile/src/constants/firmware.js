@@ -1,0 +1,2 @@
+/** The phone's charge below which Install is refused. */
+export const MIN_BATTERY_PERCENT = 30;

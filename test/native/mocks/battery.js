@@ -1,0 +1,1 @@
+jest.mock('expo-battery', () => ({ getBatteryLevelAsync: jest.fn(async () => 1) }));
