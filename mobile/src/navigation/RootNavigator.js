@@ -1,7 +1,12 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { colors } from '../constants/theme.js';
 import { STACK_ROUTES } from './routes.js';
+import { useFirmwareNavigation } from './useFirmwareNavigation.js';
 import { usePreloadedScreens } from './usePreloadedScreens.js';
 
 const Stack = createStackNavigator();
@@ -22,9 +27,16 @@ const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false, cardStyle: {
 const getTabNavigator = () => require('./TabNavigator.js').TabNavigator;
 
 export function RootNavigator() {
+  const navigationRef = useNavigationContainerRef();
+  const handleStateChange = useFirmwareNavigation(navigationRef);
   usePreloadedScreens();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={handleStateChange}
+    >
       <Stack.Navigator initialRouteName="Connect" screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" getComponent={getTabNavigator} />
         {STACK_ROUTES.map(({ name, getComponent }) => (

@@ -1,1 +1,4 @@
-export const FIRMWARE_ROUTES = [];
+// prettier-ignore
+export const FIRMWARE_ROUTES = [
+  { name: 'Firmware', getComponent: () => require('../screens/FirmwareScreen.js').FirmwareScreen },
+];

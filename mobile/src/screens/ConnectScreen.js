@@ -5,9 +5,11 @@ import { ScrollContent } from '../components/common/ScrollContent.js';
 import { ModuleList } from '../components/connect/ModuleList.js';
 import { RadioProblem } from '../components/connect/RadioProblem.js';
 import { Welcome } from '../components/connect/Welcome.js';
+import { useServices } from '../contexts/ServicesContext.js';
 import { useDiscovery } from '../hooks/stores.js';
 
 export function ConnectScreen({ navigation }) {
+  const { link } = useServices();
   const radioState = useDiscovery((state) => state.radioState);
   // It is the first screen, and also opens over any other to reconnect.
   const isFirstScreen = !navigation.canGoBack();
@@ -18,6 +20,17 @@ export function ConnectScreen({ navigation }) {
     else navigation.goBack();
   }
 
+  function openFirmware() {
+    if (!navigation.isFocused()) return;
+    if (isFirstScreen) navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Firmware' }] });
+    else navigation.popTo('Firmware');
+  }
+
+  function handleConnected() {
+    if (link.store.getState().mode === 'bootLoader') openFirmware();
+    else leaveScreen();
+  }
+
   return (
     <Screen
       footer={<Button variant="link" label="Continue without module" onPress={leaveScreen} />}
@@ -25,7 +38,7 @@ export function ConnectScreen({ navigation }) {
       {!isFirstScreen && <ScreenHeader title="Connect" />}
       <ScrollContent>
         {isFirstScreen && <Welcome />}
-        {radioState === 'ready' && <ModuleList onConnected={leaveScreen} />}
+        {radioState === 'ready' && <ModuleList onConnected={handleConnected} />}
         {radioState !== 'ready' && radioState !== 'unknown' && (
           <RadioProblem radioState={radioState} />
         )}

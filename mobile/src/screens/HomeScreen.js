@@ -1,6 +1,7 @@
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
+import { FirmwareBadge } from '../components/firmware/FirmwareBadge.js';
 import { ActiveKitHero } from '../components/home/ActiveKitHero.js';
 import { ConnectionPill } from '../components/home/ConnectionPill.js';
 import { FeatureTiles } from '../components/home/FeatureTiles.js';
@@ -16,6 +17,7 @@ export function HomeScreen() {
       <KitBanners />
       <ScrollContent isWide>
         <ActiveKitHero />
+        <FirmwareBadge />
         <FeatureTiles />
       </ScrollContent>
     </Screen>
