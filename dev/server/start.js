@@ -11,14 +11,29 @@ const { values: flags } = parseArgs({ options: { preview: { type: 'boolean' } } 
 const port = Number(process.env.PORT ?? 8080);
 const url = `http://localhost:${port}`;
 
-// Exiting, unlike the default handling of a signal, runs the hooks that end child processes.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
+let stopBackend = null;
+let stopping = null;
 
-const app = express();
-await mountBackend(app, url);
-await mountFirmwareServer(app, url);
-await mountPdfAssets(app);
-app.use(flags.preview ? await serveProductionBuild() : await proxyToMetro());
+/** Exiting, unlike the default handling of a signal, runs the hooks that end child processes. */
+async function shutDown(exitCode) {
+  // Under npm, one Ctrl-C arrives twice.
+  stopping ??= stopBackend?.();
+  await stopping;
+  process.exit(exitCode);
+}
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
 
-await once(app.listen(port, '127.0.0.1'), 'listening');
-console.log(`Lugtone is running at ${url}`);
+try {
+  const serveWebApp = await (flags.preview ? serveProductionBuild() : proxyToMetro());
+  const app = express();
+  stopBackend = await mountBackend(app, url, { isTemporary: flags.preview });
+  await mountFirmwareServer(app, url);
+  await mountPdfAssets(app);
+  app.use(serveWebApp);
+
+  await once(app.listen(port, '127.0.0.1'), 'listening');
+  console.log(`Lugtone is running at ${url}`);
+} catch (error) {
+  console.error(error);
+  await shutDown(1);
+}
