@@ -22,7 +22,7 @@ export function App({ device }) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={ROOT_STYLE}>
       <StatusBar style="light" />
       <ServicesContext value={services}>
-        <CrashBoundary>
+        <CrashBoundary onCrash={services.diagnostics.reportCrash}>
           {status === 'failed' && (
             <FailureView
               message={error.userMessage ?? 'Lugtone could not start.'}

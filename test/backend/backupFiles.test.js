@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { FILE_QUOTA_BYTES } from 'lugtone-backend/src/limits.js';
 import { MAX_FILE_BYTES } from 'lugtone-backend/src/schemas.js';
 import { assertRefusal } from './support/ApiClient.js';
 import { computeSha256, createMedia, createSong, createTombstone } from './support/records.js';
@@ -21,10 +20,7 @@ const waitForStagedCount = (count) =>
 
 async function signInWithFreeBytes(freeBytes) {
   const client = await backend.signIn();
-  await backend.runQuery(
-    "INSERT INTO backup_files (account_id, sha256, size_bytes) VALUES ($1, 'other', $2)",
-    [client.account.id, FILE_QUOTA_BYTES - freeBytes],
-  );
+  await backend.fillFileQuota(client.account, freeBytes);
   return client;
 }
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { readServerSettings } from 'lugtone-backend/src/settings.js';
 import { spawnCommand, spawnServer } from './support/commands.js';
+import { createEmail, findCode } from './support/mail.js';
 import { computeSha256 } from './support/records.js';
-import { createEmail, findCode, TestBackend } from './support/TestBackend.js';
+import { TestBackend } from './support/TestBackend.js';
 import { waitUntil } from './support/waitUntil.js';
 
 const backend = await TestBackend.start();

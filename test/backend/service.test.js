@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { RATE_LIMITS } from 'lugtone-backend/src/limits.js';
 import { assertRefusal } from './support/ApiClient.js';
-import { createEmail, TestBackend } from './support/TestBackend.js';
+import { createEmail } from './support/mail.js';
+import { TestBackend } from './support/TestBackend.js';
 
 const backend = await TestBackend.start(({ env }) => {
   env.TRUSTED_PROXY_COUNT = '1';

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { ApiClient, assertRefusal } from './support/ApiClient.js';
+import { createEmail, findCode, getWrongCode } from './support/mail.js';
 import { createSong, EMPTY_BACKUP } from './support/records.js';
-import { createEmail, findCode, TestBackend } from './support/TestBackend.js';
+import { TestBackend } from './support/TestBackend.js';
 
 const backend = await TestBackend.start();
 const { api, mailCatcher } = backend;
 after(() => backend.stop());
-
-const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 function sendWrongCodes(email, code, count) {
   const body = { email, code: getWrongCode(code) };

@@ -4,9 +4,12 @@ const COLLECTION = 'preferences';
 
 const DEFAULT_PREFERENCES = {
   isHapticsOn: true,
+  isDiagnosticsOn: false,
   isStrikeToSelectOn: true,
   favouriteInstrumentIds: [],
   recentInstrumentIds: [],
+  /** `{ accountId, finishedAt }` of this phone's last complete backup. */
+  lastBackup: null,
 };
 
 /** The user's choices on this phone, stored as one record each. */

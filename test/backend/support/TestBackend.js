@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
+import { FILE_QUOTA_BYTES } from 'lugtone-backend/src/limits.js';
 import { createLogger } from 'lugtone-backend/src/logging.js';
 import { openBackend } from 'lugtone-backend/src/openBackend.js';
 import { readServerSettings } from 'lugtone-backend/src/settings.js';
@@ -10,13 +10,7 @@ import { createBackendEnv } from 'lugtone-dev/server/createBackendEnv.js';
 import { createTemporaryStorage, runQuery } from 'lugtone-dev/server/databases.js';
 import { MailCatcher } from 'lugtone-dev/server/MailCatcher.js';
 import { ApiClient } from './ApiClient.js';
-
-export const createEmail = () => `${randomUUID()}@example.com`;
-
-/** The newest code among caught `messages` to `email`. */
-export function findCode(messages, email) {
-  return messages.find(({ to }) => to.includes(email)).text.match(/\d{6}/)[0];
-}
+import { createEmail, findCode } from './mail.js';
 
 /** The real backend on a local port, with a database, files directory and SMTP server of its own. */
 export class TestBackend {
@@ -75,6 +69,14 @@ export class TestBackend {
 
   runQuery(sql, values) {
     return runQuery(this.env.DATABASE_URL, sql, values);
+  }
+
+  /** Uses up the account's file quota, except for `freeBytes`. */
+  fillFileQuota(account, freeBytes) {
+    return this.runQuery(
+      "INSERT INTO backup_files (account_id, sha256, size_bytes) VALUES ($1, 'filler', $2)",
+      [account.id, FILE_QUOTA_BYTES - freeBytes],
+    );
   }
 
   /** The names in a directory under FILES_DIR. */

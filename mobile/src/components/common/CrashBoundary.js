@@ -9,6 +9,10 @@ export class CrashBoundary extends Component {
     return { hasCrashed: true };
   }
 
+  componentDidCatch(error, { componentStack }) {
+    this.props.onCrash(error, componentStack);
+  }
+
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     return (

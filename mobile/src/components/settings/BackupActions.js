@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { spacing } from '../../constants/theme.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { useBackup } from '../../hooks/accountStores.js';
+import { describeOutcome } from '../../utils/backupText.js';
+import { Button } from '../common/Button.js';
+import { Column } from '../common/layout.js';
+
+export function BackupActions() {
+  const navigation = useNavigation();
+  const { backup, notices } = useServices();
+  const isRunning = useBackup(({ operation }) => operation !== null);
+
+  /** Settings shows the outcome itself, so only a user who has left it needs a notice. */
+  function announceOutcome(outcome) {
+    if (!outcome || navigation.isFocused()) return;
+    if (outcome.error) notices.showError(outcome.error);
+    else notices.showInfo(describeOutcome(outcome));
+  }
+
+  return (
+    <Column $gap={spacing.sm}>
+      <Button
+        label="Back up now"
+        disabled={isRunning}
+        onPress={() => backup.runBackup().then(announceOutcome)}
+      />
+      <Button
+        variant="secondary"
+        label="Restore"
+        disabled={isRunning}
+        onPress={() => backup.runRestore().then(announceOutcome)}
+      />
+    </Column>
+  );
+}

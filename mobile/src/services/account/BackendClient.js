@@ -1,0 +1,124 @@
+import { BackupSchema, CredentialsSchema } from 'lugtone-backend/src/schemas.js';
+import * as v from 'valibot';
+import { fetchJson } from '../http/fetchJson.js';
+import { checkStatus, createAccountError, createNetworkError } from './accountErrors.js';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const BACKUP_TIMEOUT_MS = 60_000;
+const STALL_TIMEOUT_MS = 60_000;
+
+const MergedMediaSchema = v.pick(BackupSchema, ['media']);
+
+const getFilePath = (sha256) => `/backup/files/${sha256}`;
+
+/** The API of docs/backend.md, as the holder of `token` if given. Every failure is an AppError. */
+export class BackendClient {
+  #device;
+  #headers;
+
+  constructor(device, token) {
+    this.#device = device;
+    this.#headers = token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  async requestCode(email) {
+    await this.#request('POST', '/auth/session', { body: { email } });
+  }
+
+  /** Resolves to `{ token, account }`. */
+  async createSession(email, code) {
+    const body = await this.#request('POST', '/auth/session', { body: { email, code } });
+    return parseResponse(CredentialsSchema, body);
+  }
+
+  async deleteSession() {
+    await this.#request('DELETE', '/auth/session');
+  }
+
+  async deleteAccount() {
+    await this.#request('DELETE', '/account');
+  }
+
+  async postEvent(event) {
+    await this.#request('POST', '/events', { body: event });
+  }
+
+  async getBackup() {
+    const body = await this.#request('GET', '/backup', { timeoutMs: BACKUP_TIMEOUT_MS });
+    return parseResponse(BackupSchema, body);
+  }
+
+  /** Resolves to `{ media }`: the media records that the server holds after its merge. */
+  async putBackup(backup) {
+    const options = { body: backup, timeoutMs: BACKUP_TIMEOUT_MS };
+    return parseResponse(MergedMediaSchema, await this.#request('PUT', '/backup', options));
+  }
+
+  async hasFile(sha256) {
+    const response = await this.#fetch('HEAD', getFilePath(sha256));
+    if (response.status === 404) return false;
+    checkStatus(response);
+    return true;
+  }
+
+  async uploadFile(sha256, name, onProgress) {
+    const { status } = await this.#runTransfer(onProgress, (options) =>
+      this.#device.files.uploadFile(this.#getUrl(getFilePath(sha256)), name, options),
+    );
+    if (status === 413) throw createAccountError('quotaExceeded', 'Upload returned status 413');
+    checkStatus({ status });
+  }
+
+  async downloadFile(sha256, name, onProgress) {
+    await this.#runTransfer(onProgress, (options) =>
+      this.#device.files.downloadFile(this.#getUrl(getFilePath(sha256)), name, options),
+    );
+  }
+
+  async #request(method, path, options) {
+    const response = await this.#fetch(method, path, options);
+    checkStatus(response);
+    return response.body;
+  }
+
+  async #fetch(method, path, { body, timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
+    const options = { method, headers: this.#headers, body, timeoutMs };
+    try {
+      return await fetchJson(this.#device, this.#getUrl(path), options);
+    } catch (error) {
+      throw createNetworkError(error);
+    }
+  }
+
+  /** A large file can take any time, so only a transfer that makes no progress is aborted. */
+  async #runTransfer(onProgress, startTransfer) {
+    const { clock } = this.#device;
+    const controller = new AbortController();
+    let stallTimer = null;
+    function handleProgress(movedBytes) {
+      clock.clearTimeout(stallTimer);
+      stallTimer = clock.setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+      onProgress(movedBytes);
+    }
+
+    handleProgress(0);
+    try {
+      const { signal } = controller;
+      return await startTransfer({ headers: this.#headers, signal, onProgress: handleProgress });
+    } catch (error) {
+      throw createNetworkError(error);
+    } finally {
+      clock.clearTimeout(stallTimer);
+    }
+  }
+
+  #getUrl(path) {
+    return this.#device.serverUrls.backend + path;
+  }
+}
+
+function parseResponse(schema, body) {
+  const { success, output, issues } = v.safeParse(schema, body, { abortEarly: true });
+  if (success) return output;
+  throw createAccountError('invalidResponse', `Invalid response at ${v.getDotPath(issues[0])}`);
+}
