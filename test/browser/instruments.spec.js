@@ -26,7 +26,7 @@ test('a tap loads and sounds an instrument, and the list stays open', async ({ a
 
 test('search takes words in any order and case, across categories', async ({ app }) => {
   await app.tap(/browse$/);
-  await app.getControl('Search instruments', 'textbox').fill('LOW cow');
+  await app.getControl('Search instruments', 'textbox').pressSequentially('LOW cow', { delay: 60 });
   await app.tap(/^Rock Cowbell/);
   await expect.poll(() => readInstrumentName(app)).toBe('Rock Cowbell Low');
 });

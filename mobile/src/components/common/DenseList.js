@@ -41,7 +41,6 @@ export function DenseList({
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={CONTENT_STYLE}
       {...listProps}
     />
