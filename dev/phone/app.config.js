@@ -1,0 +1,1 @@
+export { default } from 'lugtone-mobile/app.config.js';
