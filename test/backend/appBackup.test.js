@@ -6,8 +6,6 @@ import { TestPhone } from './support/TestPhone.js';
 const backend = await TestBackend.start();
 after(() => backend.stop());
 
-const failTransfer = () => Promise.reject(new Error('Connection lost'));
-
 async function readRemoteMedia(phone) {
   const client = await backend.signIn(phone.getAccount().email);
   return (await client.readBackup()).media;
@@ -48,11 +46,11 @@ test('a page turn is backed up without moving updatedAt', async () => {
 test('progress follows the bytes of all files', async () => {
   const phone = await TestPhone.startSignedIn(backend);
   await phone.addChart('a');
-  await phone.addChart('bcd');
+  await phone.addChart('b');
   const fractions = new Set();
   phone.app.backup.store.subscribe(({ progress }) => progress && fractions.add(progress.fraction));
   await phone.runBackup();
-  assert.deepEqual([...fractions], [0, 0.25, 1]);
+  assert.deepEqual([...fractions], [0.5, 1]);
 });
 
 test('offline, a backup says to try again later and changes nothing', async () => {
@@ -72,15 +70,18 @@ for (const [description, firstContent, restartsApp] of [
     const phone = await TestPhone.startSignedIn(backend);
     await phone.addChart(firstContent);
     const { localUri } = await phone.addChart('second');
-    const { mock } = context.mock.method(phone.files, 'uploadFile');
-    mock.mockImplementationOnce(failTransfer, 1);
+    phone.runBeforeTransfer(context, 'uploadFile', async (name) => {
+      if (name === localUri) throw new Error('Connection lost');
+    });
     await assert.rejects(phone.runBackup(), { code: 'serverUnavailable' });
 
+    context.mock.restoreAll();
+    const { mock } = context.mock.method(phone.files, 'uploadFile');
     if (restartsApp) await phone.restartApp();
     await phone.runBackup();
 
     assert.deepEqual(
-      mock.calls.slice(2).map((call) => call.arguments[1]),
+      mock.calls.map((call) => call.arguments[1]),
       [localUri],
     );
   });
@@ -114,7 +115,7 @@ test('the files that fitted are in the backup when it fills up', async () => {
   const phone = await TestPhone.startSignedIn(backend);
   await backend.fillFileQuota(phone.getAccount(), 6);
   const first = await phone.addChart('first');
-  await phone.addChart('second');
+  await phone.addChart('too large');
   await assert.rejects(phone.runBackup(), { code: 'quotaExceeded' });
   assert.deepEqual(
     (await readRemoteMedia(phone)).map(({ id }) => id),

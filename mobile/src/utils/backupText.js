@@ -2,6 +2,12 @@ import { formatCount } from './text.js';
 
 export const OPERATION_LABELS = { backup: 'Backing up', restore: 'Restoring' };
 
+export function describeProgress(operation, progress) {
+  const label = OPERATION_LABELS[operation];
+  if (!progress) return `${label}…`;
+  return `${label}: ${progress.finishedCount} of ${formatCount(progress.fileCount, 'file')} done`;
+}
+
 /** Says how a backup or restore ended, from the `outcome` of BackupService. */
 export function describeOutcome({ operation, result, error }) {
   if (error) return error.userMessage;

@@ -98,11 +98,11 @@ export class TestPhone {
     return this.blobs.get(localUri).text();
   }
 
-  /** Until the test of `context` ends, awaits `action()` before each call of `files[methodName]`. */
+  /** Until the test of `context` ends, awaits `action(name)` before each call of `files[methodName]`. */
   runBeforeTransfer(context, methodName, action) {
     const transfer = this.files[methodName].bind(this.files);
-    context.mock.method(this.files, methodName, (...args) =>
-      action().then(() => transfer(...args)),
+    context.mock.method(this.files, methodName, (url, name, options) =>
+      action(name).then(() => transfer(url, name, options)),
     );
   }
 

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { colors, spacing } from '../../constants/theme.js';
 import { useBackup } from '../../hooks/accountStores.js';
-import { describeOutcome, OPERATION_LABELS } from '../../utils/backupText.js';
+import { describeOutcome, describeProgress, OPERATION_LABELS } from '../../utils/backupText.js';
 import { Banner } from '../common/Banner.js';
 import { Column } from '../common/layout.js';
 import { ProgressBar } from '../common/ProgressBar.js';
@@ -13,13 +13,10 @@ export function BackupStatus() {
   const { operation, progress, outcome } = useBackup((state) => state);
 
   if (operation) {
-    const label = OPERATION_LABELS[operation];
     return (
       <Column $gap={spacing.sm}>
-        <Small $color={colors.value}>
-          {progress ? `${label} file ${progress.fileNumber} of ${progress.fileCount}` : label}
-        </Small>
-        <ProgressBar label={label} fraction={progress?.fraction ?? 0} />
+        <Small $color={colors.value}>{describeProgress(operation, progress)}</Small>
+        <ProgressBar label={OPERATION_LABELS[operation]} fraction={progress?.fraction ?? 0} />
       </Column>
     );
   }

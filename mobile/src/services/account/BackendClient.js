@@ -1,11 +1,12 @@
 import { BackupSchema, CredentialsSchema } from 'lugtone-backend/src/schemas.js';
 import * as v from 'valibot';
 import { fetchJson } from '../http/fetchJson.js';
+import { runTransfer } from '../http/runTransfer.js';
 import { checkStatus, createAccountError, createNetworkError } from './accountErrors.js';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const BACKUP_TIMEOUT_MS = 60_000;
-const STALL_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 const MergedMediaSchema = v.pick(BackupSchema, ['media']);
 
@@ -62,7 +63,7 @@ export class BackendClient {
   }
 
   async uploadFile(sha256, name, onProgress) {
-    const { status } = await this.#runTransfer(onProgress, (options) =>
+    const { status } = await this.#transferFile(onProgress, (options) =>
       this.#device.files.uploadFile(this.#getUrl(getFilePath(sha256)), name, options),
     );
     if (status === 413) throw createAccountError('quotaExceeded', 'Upload returned status 413');
@@ -70,7 +71,7 @@ export class BackendClient {
   }
 
   async downloadFile(sha256, name, onProgress) {
-    await this.#runTransfer(onProgress, (options) =>
+    await this.#transferFile(onProgress, (options) =>
       this.#device.files.downloadFile(this.#getUrl(getFilePath(sha256)), name, options),
     );
   }
@@ -90,25 +91,14 @@ export class BackendClient {
     }
   }
 
-  /** A large file can take any time, so only a transfer that makes no progress is aborted. */
-  async #runTransfer(onProgress, startTransfer) {
+  async #transferFile(onProgress, startTransfer) {
     const { clock } = this.#device;
-    const controller = new AbortController();
-    let stallTimer = null;
-    function handleProgress(movedBytes) {
-      clock.clearTimeout(stallTimer);
-      stallTimer = clock.setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-      onProgress(movedBytes);
-    }
-
-    handleProgress(0);
     try {
-      const { signal } = controller;
-      return await startTransfer({ headers: this.#headers, signal, onProgress: handleProgress });
+      return await runTransfer({ clock, idleTimeoutMs: IDLE_TIMEOUT_MS, onProgress }, (options) =>
+        startTransfer({ ...options, headers: this.#headers }),
+      );
     } catch (error) {
       throw createNetworkError(error);
-    } finally {
-      clock.clearTimeout(stallTimer);
     }
   }
 

@@ -40,11 +40,18 @@ export class BackupUploader {
   }
 
   async #uploadItems(client, items, onProgress) {
+    const uploadsByHash = new Map();
     const records = [];
     const unsentRecords = [];
     await transferFiles(items, onProgress, async (item, onBytes) => {
       if ((await this.#files.getSize(item.localUri)) === null) return;
-      const record = toRemoteMedia(item, await this.#uploadFile(client, item.localUri, onBytes));
+      const sha256 = await this.#files.computeSha256(item.localUri);
+      if (!uploadsByHash.has(sha256)) {
+        uploadsByHash.set(sha256, this.#uploadFile(client, sha256, item.localUri, onBytes));
+      }
+      await uploadsByHash.get(sha256);
+
+      const record = toRemoteMedia(item, sha256);
       records.push(record);
       unsentRecords.push(record);
       if (sumSizes(unsentRecords) >= CHECKPOINT_BYTES) {
@@ -59,13 +66,10 @@ export class BackupUploader {
     return records;
   }
 
-  /** Resolves to the file's hash. */
-  async #uploadFile(client, name, onBytes) {
-    const sha256 = await this.#files.computeSha256(name);
+  async #uploadFile(client, sha256, name, onBytes) {
     const isOnServer = this.#knownHashes.has(sha256) && (await client.hasFile(sha256));
     if (!isOnServer) await client.uploadFile(sha256, name, onBytes);
     this.#knownHashes.add(sha256);
-    return sha256;
   }
 
   /** An item can be edited or deleted during the backup, so each is read again. */

@@ -1,20 +1,42 @@
+// A library is mostly small charts, whose transfers are bound by round trips and not by bandwidth.
+const CONCURRENCY = 4;
+
 export const sumSizes = (items) => items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 
 /**
- * Awaits `transferFile(item, onBytes)` for each media item in turn, and reports the progress of
- * them all as `{ fileNumber, fileCount, fraction }`.
+ * Runs `transferFile(item, onBytes)` for each media item, and reports the progress of them all as
+ * `{ finishedCount, fileCount, fraction }`. After a failure it starts no more, and rejects once
+ * those in progress have settled.
  */
 export async function transferFiles(items, onProgress, transferFile) {
+  const queue = [...items];
   const totalBytes = Math.max(1, sumSizes(items));
-  let finishedBytes = 0;
-  for (const [index, item] of items.entries()) {
-    const offsetBytes = finishedBytes;
-    const reportBytes = (movedBytes) => {
-      const fraction = Math.min(1, (offsetBytes + movedBytes) / totalBytes);
-      onProgress({ fileNumber: index + 1, fileCount: items.length, fraction });
-    };
-    reportBytes(0);
-    await transferFile(item, reportBytes);
-    finishedBytes += item.sizeBytes;
+  const errors = [];
+  let movedBytes = 0;
+  let finishedCount = 0;
+
+  function addMovedBytes(byteCount) {
+    movedBytes += byteCount;
+    const fraction = Math.min(1, movedBytes / totalBytes);
+    onProgress({ finishedCount, fileCount: items.length, fraction });
   }
+
+  async function transferItem(item) {
+    let itemBytes = 0;
+    await transferFile(item, (byteCount) => {
+      addMovedBytes(byteCount - itemBytes);
+      itemBytes = byteCount;
+    });
+    finishedCount += 1;
+    addMovedBytes(item.sizeBytes - itemBytes);
+  }
+
+  async function runWorker() {
+    while (queue.length > 0 && errors.length === 0) {
+      await transferItem(queue.shift()).catch((error) => errors.push(error));
+    }
+  }
+
+  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
+  if (errors.length > 0) throw errors[0];
 }
