@@ -36,6 +36,16 @@ test('Save includes a value that is still being typed', async () => {
   expect(phone.module.flash.getValues(12)['snare.decay']).toBe(25);
 });
 
+test('plus steps from a value that is still being typed', async () => {
+  fireEvent(screen.getByLabelText('Decay value'), 'focus');
+  fireEvent.changeText(screen.getByLabelText('Decay value'), '25');
+
+  fireEvent(screen.getByLabelText('Increase Decay'), 'pressIn');
+  await press('Increase Decay');
+
+  expect(phone.module.kits.getValue('snare.decay')).toBe(26);
+});
+
 test('the EQ and compressor sections edit the module', async () => {
   await press('EQ', 'tab');
   await press('Increase Low gain');

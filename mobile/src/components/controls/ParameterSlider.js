@@ -12,6 +12,7 @@ export function ParameterSlider({ id, label, name, hasTicks = false }) {
   const playHaptic = useHaptics();
 
   function handleChange(nextValue) {
+    if (nextValue === value) return;
     if (hasTicks) playHaptic('tick');
     setValue(nextValue);
   }

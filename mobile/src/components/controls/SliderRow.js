@@ -6,6 +6,7 @@ import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { formatValue, stepValue } from '../../utils/ranges.js';
 import { FieldError } from '../common/FieldError.js';
 import { Fill, Row } from '../common/layout.js';
+import { commitPendingInput } from '../common/pendingInput.js';
 import { Body } from '../common/typography.js';
 import { ReadoutContext } from './Readout.js';
 import { SliderTrack } from './SliderTrack.js';
@@ -36,10 +37,11 @@ export function SliderRow({
 
   const changeValue = useStableCallback((nextValue) => {
     if (error) setError(null);
-    if (nextValue !== value) onChange(nextValue);
+    onChange(nextValue);
   });
   const stepBy = useStableCallback((direction) => changeValue(stepValue(range, value, direction)));
   const beginDrag = useStableCallback(() => {
+    commitPendingInput();
     setDragStartValue(value);
     const endGesture = onGestureBegin?.();
     return () => {

@@ -1,5 +1,6 @@
 import { useGesture } from '../../hooks/useGesture.js';
 import { IconButton } from '../common/IconButton.js';
+import { commitPendingInput } from '../common/pendingInput.js';
 
 const HOLD_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 90;
@@ -20,6 +21,7 @@ export function StepButton({ direction, onStep, onGestureBegin, ...buttonProps }
     <IconButton
       {...buttonProps}
       delayLongPress={HOLD_DELAY_MS}
+      onPressIn={commitPendingInput}
       onPress={() => onStep(direction)}
       onLongPress={beginGesture}
       onPressOut={endGesture}

@@ -9,6 +9,7 @@ import { useParameterValue } from '../../hooks/stores.js';
 import { useEditGesture } from '../../hooks/useEditGesture.js';
 import { useGesture } from '../../hooks/useGesture.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
+import { commitPendingInput } from '../common/pendingInput.js';
 import { Small } from '../common/typography.js';
 import { frequencyToX, gainToY, xToFrequency, yToGain } from './eqGeometry.js';
 
@@ -24,6 +25,7 @@ export function EqHandle({ groupId, band, number, graphWidth, isSelected, onSele
   const grabOffsetRef = useRef(null);
 
   const beginDrag = useStableCallback(({ absoluteX, absoluteY }) => {
+    commitPendingInput();
     const { values } = buffer.store.getState();
     grabOffsetRef.current = {
       x: frequencyToX(values[frequencyId], graphWidth) - absoluteX,

@@ -3,7 +3,7 @@ import { createTaskQueue } from '../../utils/async.js';
 import { ignoreLinkError } from './linkErrors.js';
 
 const MODULE_RECORD = { collection: 'module', id: 'last' };
-const RECONNECT_DELAYS_MS = [500, 1000, 2000, 4000, 8000, 15000];
+const RECONNECT_DELAYS_MS = [500, 1000, 2000, 4000, 8000];
 
 /** Connects to a module, remembers it, and reconnects after a drop. */
 export class ConnectionService {
