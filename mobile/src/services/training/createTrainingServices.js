@@ -1,3 +1,8 @@
-export function createTrainingServices() {
-  return {};
+import { TrainingService } from './TrainingService.js';
+
+export function createTrainingServices({ device, link, userData, preferences, notices }) {
+  const { clock, createId } = device;
+  return {
+    training: new TrainingService({ link, userData, preferences, notices, clock, createId }),
+  };
 }
