@@ -1,0 +1,41 @@
+import History from 'lucide-react-native/icons/history';
+import { FlatList } from 'react-native';
+import { featureColors, spacing } from '../../constants/theme.js';
+import { useUserData } from '../../hooks/stores.js';
+import { listHistoryEntries } from '../../utils/sessionHistory.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Column, COLUMN_STYLE } from '../common/layout.js';
+import { UserDataGate } from '../common/UserDataGate.js';
+import { HistoryRow } from './HistoryRow.js';
+import { ListHeading } from './ListHeading.js';
+
+/** Past sessions by date. `header` scrolls with them, and also shows while they load. */
+export function HistoryList({ header }) {
+  const sessionsById = useUserData(({ sessions }) => sessions.byId);
+  return (
+    <FlatList
+      data={listHistoryEntries(Object.values(sessionsById))}
+      keyExtractor={({ session }) => session.id}
+      renderItem={({ item }) => <HistoryRow {...item} />}
+      initialNumToRender={5}
+      windowSize={5}
+      contentContainerStyle={COLUMN_STYLE}
+      ListHeaderComponent={
+        <Column $gap={spacing.lg}>
+          {header}
+          <ListHeading>History</ListHeading>
+        </Column>
+      }
+      ListEmptyComponent={
+        <UserDataGate collections={['sessions']}>
+          <EmptyState
+            icon={History}
+            color={featureColors.settings}
+            title="No runs yet"
+            message="Play an exercise and your score appears here."
+          />
+        </UserDataGate>
+      }
+    />
+  );
+}
