@@ -121,6 +121,23 @@ test('leaving a running exercise stops the click', async ({ app }) => {
   await pollClick(app).toMatchObject({ on: false });
 });
 
+test('the screen stays awake only during a run', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.wakeLockCount = 0;
+    navigator.wakeLock.request = async () => {
+      window.wakeLockCount += 1;
+      return { release: () => (window.wakeLockCount -= 1) };
+    };
+  });
+  const readLockCount = () => page.evaluate(() => window.wakeLockCount);
+  await openExercise(app, 'Tempo check');
+
+  await app.tap('Start');
+  await expect.poll(readLockCount).toBe(1);
+  await app.tap('Stop');
+  await expect.poll(readLockCount).toBe(0);
+});
+
 test('a dropped link ends the run and says why', async ({ app }) => {
   await openExercise(app, 'Tempo check');
   await app.tap('Start');
