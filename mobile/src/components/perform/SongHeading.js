@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { styled } from 'styled-components/native';
+import { colors, spacing } from '../../constants/theme.js';
+import { usePerform } from '../../hooks/stageStores.js';
+import { useKitLabel } from '../../hooks/useKitLabel.js';
+import { getBeatsPerBar } from '../../utils/setlists.js';
+import { IconButton } from '../common/IconButton.js';
+import { Fill, Row } from '../common/layout.js';
+import { Display, Headline, Overline, Title } from '../common/typography.js';
+import { BeatIndicator } from './BeatIndicator.js';
+
+/** Back, the position in the setlist, and the song's kit, title, tempo and beat. */
+export function SongHeading({ song, isLarge }) {
+  const navigation = useNavigation();
+  const position = usePerform(({ songs, songIndex }) => `${songIndex + 1} of ${songs.length}`);
+  const kitLabel = useKitLabel(song.kitSlot);
+  const SongTitle = isLarge ? Display : Headline;
+  return (
+    <Box>
+      <TitleRow $gap={spacing.xs}>
+        <IconButton isPlain icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+        <Fill>
+          <Overline numberOfLines={1}>{`${position} · ${kitLabel}`}</Overline>
+          <SongTitle role="heading" numberOfLines={2} adjustsFontSizeToFit minimumFontScale={0.7}>
+            {song.title}
+          </SongTitle>
+        </Fill>
+      </TitleRow>
+      <Row $gap={spacing.gap}>
+        <Headline $color={colors.value}>{`${song.tempoBpm} BPM`}</Headline>
+        <Title $color={colors.textSoft}>{song.timeSig}</Title>
+        <Fill>
+          <BeatIndicator beatsPerBar={getBeatsPerBar(song.timeSig)} />
+        </Fill>
+      </Row>
+    </Box>
+  );
+}
+
+const Box = styled.View`
+  padding: ${spacing.sm}px ${spacing.md}px;
+`;
+
+const TitleRow = styled(Row)`
+  align-items: flex-start;
+  margin-left: ${-spacing.sm}px;
+`;

@@ -1,0 +1,26 @@
+import { colors } from '../../constants/theme.js';
+import { DenseList } from '../common/DenseList.js';
+import { SelectableRow } from '../common/SelectableRow.js';
+import { Body } from '../common/typography.js';
+import { DialogFrame } from '../dialogs/DialogFrame.js';
+
+/** Picks a song or media item from `records` by its title, and closes with its id. */
+export function RecordDialog({ title, records, emptyText, onClose }) {
+  return (
+    <DialogFrame hasList title={title} onClose={onClose}>
+      <DenseList
+        items={records}
+        anchorIndex={0}
+        contentContainerStyle={null}
+        ListEmptyComponent={<Body $color={colors.textSoft}>{emptyText}</Body>}
+        renderRow={(record) => (
+          <SelectableRow onPress={() => onClose(record.id)}>
+            <Body numberOfLines={1} ellipsizeMode="middle">
+              {record.title}
+            </Body>
+          </SelectableRow>
+        )}
+      />
+    </DialogFrame>
+  );
+}

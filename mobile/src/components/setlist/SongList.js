@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { COLUMN_STYLE } from '../common/layout.js';
+import { SongRow } from './SongRow.js';
+
+// In a browser the list's own gesture takes the pointer from the drag, unless it is disabled.
+const GESTURE_PROPS = Platform.select({ web: { enabled: false, activationDistance: 5 } });
+
+export function SongList({ songs, actions }) {
+  // The order after a drop, shown until it has been stored.
+  const [droppedSongs, setDroppedSongs] = useState(null);
+  const rows = (droppedSongs ?? songs).map(toRow);
+
+  async function handleDragEnd({ from, to, data }) {
+    if (from === to) return;
+    setDroppedSongs(data.map(({ song }) => song));
+    await actions.moveSong(rows[from].song, rows[to].song);
+    setDroppedSongs(null);
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <DraggableFlatList
+        data={rows}
+        keyExtractor={({ song }) => song.id}
+        renderItem={({ item, drag, isActive }) => (
+          <SongRow row={item} actions={actions} isDragging={isActive} onDragStart={drag} />
+        )}
+        onDragEnd={handleDragEnd}
+        windowSize={5}
+        containerStyle={FILL_STYLE}
+        contentContainerStyle={CONTENT_STYLE}
+        {...GESTURE_PROPS}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+function toRow(song, index, songs) {
+  return { song, index, previousSong: songs[index - 1], nextSong: songs[index + 1] };
+}
+
+const FILL_STYLE = { flex: 1 };
+const CONTENT_STYLE = { ...COLUMN_STYLE, maxWidth: '100%' };

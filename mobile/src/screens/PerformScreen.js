@@ -1,0 +1,68 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+import { ChartPager } from '../components/chart/ChartPager.js';
+import { EmptyState } from '../components/common/EmptyState.js';
+import { Column, Fill } from '../components/common/layout.js';
+import { Screen } from '../components/common/Screen.js';
+import { SongHeading } from '../components/perform/SongHeading.js';
+import { SongPanel } from '../components/perform/SongPanel.js';
+import { SongStepper } from '../components/perform/SongStepper.js';
+import { colors, spacing } from '../constants/theme.js';
+import { useServices } from '../contexts/ServicesContext.js';
+import { usePerform } from '../hooks/stageStores.js';
+import { useScreenAwake } from '../hooks/useScreenAwake.js';
+
+const MIN_LARGE_TITLE_SIDE = 600;
+
+/** The chart is under the song in portrait, and beside it at full height in landscape. */
+export function PerformScreen({ navigation }) {
+  const { performSession } = useServices();
+  const { width, height } = useWindowDimensions();
+  const song = usePerform(({ songs, songIndex }) => songs[songIndex]);
+  const isLandscape = width > height;
+  const hasChart = song.chartIds.length > 0;
+  const isCompact = hasChart && !isLandscape;
+  useScreenAwake();
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => performSession.end()),
+    [navigation, performSession],
+  );
+
+  return (
+    <Screen footer={!isLandscape && <SongStepper />}>
+      <Layout $isLandscape={isLandscape}>
+        <SongPane $isLandscape={isLandscape} style={isCompact ? null : FILL_STYLE}>
+          <SongHeading song={song} isLarge={Math.min(width, height) >= MIN_LARGE_TITLE_SIDE} />
+          <SongPanel song={song} isCompact={isCompact} />
+          {isLandscape && (
+            <StepperBox $gap={spacing.sm}>
+              <SongStepper />
+            </StepperBox>
+          )}
+        </SongPane>
+        {hasChart && <ChartPager key={song.id} hasTitle chartIds={song.chartIds} />}
+        {!hasChart && isLandscape && (
+          <Fill>
+            <EmptyState icon={FileMusic} color={colors.control} title="No chart for this song" />
+          </Fill>
+        )}
+      </Layout>
+    </Screen>
+  );
+}
+
+const FILL_STYLE = { flex: 1 };
+
+const Layout = styled(Fill)`
+  flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};
+`;
+
+const SongPane = styled.View`
+  max-width: ${({ $isLandscape }) => ($isLandscape ? '46%' : '100%')};
+`;
+
+const StepperBox = styled(Column)`
+  padding: ${spacing.xs}px ${spacing.md}px ${spacing.sm}px;
+`;
