@@ -1,6 +1,6 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ChartPager } from '../components/chart/ChartPager.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -14,7 +14,7 @@ import { useServices } from '../contexts/ServicesContext.js';
 import { usePerform } from '../hooks/stageStores.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
-const MIN_LARGE_TITLE_SIDE = 600;
+const LANDSCAPE_PANE_FRACTION = 0.46;
 
 /** The chart is under the song in portrait, and beside it at full height in landscape. */
 export function PerformScreen({ navigation }) {
@@ -24,6 +24,7 @@ export function PerformScreen({ navigation }) {
   const isLandscape = width > height;
   const hasChart = song.chartIds.length > 0;
   const isCompact = hasChart && !isLandscape;
+  const paneWidth = isLandscape ? width * LANDSCAPE_PANE_FRACTION : width;
   useScreenAwake();
   useEffect(
     () => navigation.addListener('beforeRemove', () => performSession.end()),
@@ -33,15 +34,15 @@ export function PerformScreen({ navigation }) {
   return (
     <Screen footer={!isLandscape && <SongStepper />}>
       <Layout $isLandscape={isLandscape}>
-        <SongPane $isLandscape={isLandscape} style={isCompact ? null : FILL_STYLE}>
-          <SongHeading song={song} isLarge={Math.min(width, height) >= MIN_LARGE_TITLE_SIDE} />
+        <View style={[{ maxWidth: paneWidth }, !isCompact && FILL_STYLE]}>
+          <SongHeading song={song} width={paneWidth} />
           <SongPanel song={song} isCompact={isCompact} />
           {isLandscape && (
             <StepperBox $gap={spacing.sm}>
               <SongStepper />
             </StepperBox>
           )}
-        </SongPane>
+        </View>
         {hasChart && <ChartPager key={song.id} hasTitle chartIds={song.chartIds} />}
         {!hasChart && isLandscape && (
           <Fill>
@@ -57,10 +58,6 @@ const FILL_STYLE = { flex: 1 };
 
 const Layout = styled(Fill)`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};
-`;
-
-const SongPane = styled.View`
-  max-width: ${({ $isLandscape }) => ($isLandscape ? '46%' : '100%')};
 `;
 
 const StepperBox = styled(Column)`

@@ -10,12 +10,21 @@ import { Fill, Row } from '../common/layout.js';
 import { Display, Headline, Overline, Title } from '../common/typography.js';
 import { BeatIndicator } from './BeatIndicator.js';
 
-/** Back, the position in the setlist, and the song's kit, title, tempo and beat. */
-export function SongHeading({ song, isLarge }) {
+/** The average width of a character in the Display style. */
+const DISPLAY_CHARACTER_WIDTH = 28;
+/** What the Back button and the padding take from the title's width. */
+const TITLE_INSET = 72;
+
+/**
+ * Back, the position in the setlist, and the song's kit, title, tempo and beat. The title takes the
+ * largest style if it fits `width` on one line.
+ */
+export function SongHeading({ song, width }) {
   const navigation = useNavigation();
   const position = usePerform(({ songs, songIndex }) => `${songIndex + 1} of ${songs.length}`);
   const kitLabel = useKitLabel(song.kitSlot);
-  const SongTitle = isLarge ? Display : Headline;
+  const isTitleShort = song.title.length * DISPLAY_CHARACTER_WIDTH <= width - TITLE_INSET;
+  const SongTitle = isTitleShort ? Display : Headline;
   return (
     <Box>
       <TitleRow $gap={spacing.xs}>

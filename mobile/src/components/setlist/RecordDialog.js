@@ -1,11 +1,11 @@
-import { colors } from '../../constants/theme.js';
+import { colors, sizes } from '../../constants/theme.js';
 import { DenseList } from '../common/DenseList.js';
 import { SelectableRow } from '../common/SelectableRow.js';
 import { Body } from '../common/typography.js';
 import { DialogFrame } from '../dialogs/DialogFrame.js';
 
 /** Picks a song or media item from `records` by its title, and closes with its id. */
-export function RecordDialog({ title, records, emptyText, onClose }) {
+export function RecordDialog({ title, icon: Icon, records, emptyText, onClose }) {
   return (
     <DialogFrame hasList title={title} onClose={onClose}>
       <DenseList
@@ -15,7 +15,8 @@ export function RecordDialog({ title, records, emptyText, onClose }) {
         ListEmptyComponent={<Body $color={colors.textSoft}>{emptyText}</Body>}
         renderRow={(record) => (
           <SelectableRow onPress={() => onClose(record.id)}>
-            <Body numberOfLines={1} ellipsizeMode="middle">
+            <Icon size={sizes.icon} color={colors.primaryText} />
+            <Body numberOfLines={1} ellipsizeMode="middle" style={TITLE_STYLE}>
               {record.title}
             </Body>
           </SelectableRow>
@@ -24,3 +25,5 @@ export function RecordDialog({ title, records, emptyText, onClose }) {
     </DialogFrame>
   );
 }
+
+const TITLE_STYLE = { flex: 1 };

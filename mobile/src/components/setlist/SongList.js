@@ -7,6 +7,8 @@ import { SongRow } from './SongRow.js';
 
 // In a browser the list's own gesture takes the pointer from the drag, unless it is disabled.
 const GESTURE_PROPS = Platform.select({ web: { enabled: false, activationDistance: 5 } });
+// The library's default spring is overdamped, and a drop counts only once it has settled.
+const DROP_SPRING = { mass: 0.2, stiffness: 500, damping: 20 };
 
 export function SongList({ songs, actions }) {
   // The order after a drop, shown until it has been stored.
@@ -29,6 +31,7 @@ export function SongList({ songs, actions }) {
           <SongRow row={item} actions={actions} isDragging={isActive} onDragStart={drag} />
         )}
         onDragEnd={handleDragEnd}
+        animationConfig={DROP_SPRING}
         windowSize={5}
         containerStyle={FILL_STYLE}
         contentContainerStyle={CONTENT_STYLE}

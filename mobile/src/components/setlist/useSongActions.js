@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Music from 'lucide-react-native/icons/music';
 import { useDialogs } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -32,6 +33,7 @@ export function useSongActions(setlist) {
       assertNotFull(setlist);
       const songId = await dialogs.open(RecordDialog, {
         title: 'Reuse a song',
+        icon: Music,
         records: sortByText(songs, 'title'),
         emptyText: 'Songs from your other setlists appear here.',
       });

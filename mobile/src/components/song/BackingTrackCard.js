@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { VOLUME_RANGE } from '../../constants/songSettings.js';
 import { useDialogs } from '../../contexts/DialogContext.js';
 import { useMediaItems, useSongField } from '../../hooks/stageStores.js';
@@ -16,6 +17,7 @@ export function BackingTrackCard({ draft }) {
   async function chooseTrack() {
     const chosenId = await dialogs.open(RecordDialog, {
       title: 'Choose track',
+      icon: AudioLines,
       records: tracks,
       emptyText: 'There is no track to choose. Import MP3, WAV or M4A files in the Library first.',
     });

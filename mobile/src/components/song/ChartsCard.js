@@ -1,3 +1,4 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
 import { useDialogs } from '../../contexts/DialogContext.js';
 import { useMediaItems, useSongField } from '../../hooks/stageStores.js';
 import { Button } from '../common/Button.js';
@@ -15,6 +16,7 @@ export function ChartsCard({ draft }) {
   async function addChart() {
     const chartId = await dialogs.open(RecordDialog, {
       title: 'Add chart',
+      icon: FileMusic,
       records: charts.filter(({ id }) => !chartIds.includes(id)),
       emptyText: 'There is no chart to add. Import PDFs in the Library first.',
     });
