@@ -5,18 +5,22 @@ import { phone } from './support/nativeBle.js';
 import { emitPdfMessage } from './support/nativePdf.js';
 import { advanceTime, press, renderConnectedPhoneApp } from './support/phoneApp.js';
 
+/** By text, because a tab's role differs between the platforms. Home's tile comes before it. */
+async function openTab(label) {
+  fireEvent.press(screen.getAllByText(label).at(-1));
+  await advanceTime(600);
+}
+
 async function importChart() {
   const file = new File(Paths.cache, 'picked.pdf');
   file.write('%PDF-1.4');
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: file.uri, name: 'Groove.pdf' }] });
-  const [homeTile] = screen.getAllByText('Library');
-  fireEvent.press(homeTile);
-  await advanceTime(600);
+  await openTab('Library');
   await press('Import');
 }
 
 async function createSong() {
-  await press(/On Stage/);
+  await openTab('On Stage');
   await press('New setlist');
   fireEvent.changeText(screen.getByLabelText('Setlist name'), 'Friday');
   await press('Create');
