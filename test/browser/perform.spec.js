@@ -7,7 +7,7 @@ import {
   importFiles,
 } from './support/library.js';
 import { seedSetlist } from './support/records.js';
-import { openSetlist } from './support/stage.js';
+import { openSetlist, tapMenuItems } from './support/stage.js';
 
 async function performSongs(app, files, songs) {
   await importFiles(app, ...files);
@@ -83,6 +83,21 @@ test('a reconnect in mid-song offers Load kit', async ({ app }) => {
   await app.tap('Load kit');
 
   await expectSongOnModule(app, 1);
+});
+
+test('a kit that was reset after it was chosen loads with a notice', async ({ app }) => {
+  await app.openConnected();
+  await seedSetlist(app, 'Friday', [
+    { title: 'Song 2', kitSlot: 2, kitResetCount: 0, tempoBpm: 102 },
+  ]);
+  await app.tap('Kits', 'tab');
+  await tapMenuItems(app, 'kit 2', 'Reset to factory', 'Reset');
+  await openSetlist(app, 'Friday');
+
+  await app.tap('Perform');
+
+  await expect(app.getText(/was reset to factory/)).toBeVisible();
+  await expectSongOnModule(app, 2);
 });
 
 test('charts page into each other, past a damaged one', async ({ app }) => {

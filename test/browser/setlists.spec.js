@@ -61,6 +61,22 @@ test('songs are reordered by a drag and by the menu', async ({ app }) => {
   await expect(getSongRows(app)).toHaveText(['1. Charlie', '2. Bravo', '3. Alpha']);
 });
 
+test('a drag lands where it is dropped in a scrolled list', async ({ app, page }) => {
+  const songs = Array.from({ length: 40 }, (_, index) => ({ title: `Song ${index + 1}` }));
+  await app.openOffline();
+  await seedSetlist(app, 'Friday', songs);
+  await openSetlist(app, 'Friday');
+  await app.getText('2. Song 2').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(app.getText('40. Song 40')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await app.drag(app.getControl('Drag Song 35'), 0, 150);
+
+  await expect(app.getText('37. Song 35')).toBeVisible();
+});
+
 test('the song editor asks before typed text is lost', async ({ app }) => {
   await openThreeSongs(app);
   await app.tap(/^2\. Bravo/);

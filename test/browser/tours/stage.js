@@ -68,8 +68,8 @@ async function visitSetlist(app, inspect) {
   await app.tap(/Choose kit/);
   await inspect('kit dialog');
   await app.tap('Cancel');
-  await app.tap('Choose track');
-  await inspect('track dialog');
+  await app.tap('Add chart');
+  await inspect('chart dialog');
   await app.tap('Cancel');
   await app.tap('Back');
 }

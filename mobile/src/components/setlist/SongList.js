@@ -5,8 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { COLUMN_STYLE } from '../common/layout.js';
 import { SongRow } from './SongRow.js';
 
-// In a browser the list's own gesture takes the pointer from the drag, unless it is disabled.
-const GESTURE_PROPS = Platform.select({ web: { enabled: false, activationDistance: 5 } });
+// In a browser, the list's own gesture would take the pointer from the drag, and a positioned or
+// transformed list would have its scroll offset subtracted from each row's measured offset.
+const PLATFORM_PROPS = Platform.select({
+  web: { enabled: false, activationDistance: 5, style: { position: 'static', transform: 'none' } },
+});
 // The library's default spring is overdamped, and a drop counts only once it has settled.
 const DROP_SPRING = { mass: 0.2, stiffness: 500, damping: 20 };
 
@@ -35,7 +38,7 @@ export function SongList({ songs, actions }) {
         windowSize={5}
         containerStyle={FILL_STYLE}
         contentContainerStyle={CONTENT_STYLE}
-        {...GESTURE_PROPS}
+        {...PLATFORM_PROPS}
       />
     </GestureHandlerRootView>
   );

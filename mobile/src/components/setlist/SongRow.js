@@ -42,6 +42,8 @@ export function SongRow({ row, actions, isDragging, onDragStart }) {
           color={colors.textMuted}
           label={`Drag ${song.title}`}
           tabIndex={-1}
+          // A delayed press would start the drag after a quick tap has already ended.
+          delayPressIn={0}
           onPressIn={onDragStart}
           style={HANDLE_STYLE}
         />
