@@ -130,6 +130,24 @@ test('Forget module asks first, then disconnects and drops the last-connected fl
   await expect(app.getControl(/^LT-9/)).not.toContainText(/last connected/i);
 });
 
+test('Forget module offers to save unsaved edits', async ({ app }) => {
+  await app.openConnected();
+  await app.module.panelSet('snare', 'tune', 3);
+  await app.tap('Settings');
+  await app.tap(/^Forget module/);
+  await app.tap('Forget');
+  await app.tap('Save');
+  await expect(app.getText(/was forgotten/)).toBeVisible();
+  expect((await app.readPad('snare', 12)).tune).toBe(3);
+});
+
+test('the Firmware row opens the Firmware screen', async ({ app }) => {
+  await app.openConnected();
+  await app.tap('Settings');
+  await app.tap(/^Firmware/);
+  await expect(app.getControl('Firmware', 'heading')).toBeVisible();
+});
+
 test.describe('when a request fails', () => {
   test.use({ expectedError: /Failed to load resource/ });
 
