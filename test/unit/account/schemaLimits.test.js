@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { BackupSchema } from 'lugtone-backend/src/schemas.js';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, SLOT_COUNT } from 'lugtone-mobile/src/constants/module.js';
+import { TIME_SIGNATURES } from 'lugtone-mobile/src/constants/songSettings.js';
 import * as limits from 'lugtone-mobile/src/constants/stageLimits.js';
 import { COLLECTION_NAMES } from 'lugtone-mobile/src/services/storage/UserData.js';
 import * as v from 'valibot';
@@ -56,6 +57,7 @@ test('the schema and the app have the same lowest tempo', () => {
 });
 
 for (const [collection, field, values] of [
+  ['songs', 'timeSig', TIME_SIGNATURES],
   ['media', 'extension', Object.keys(limits.MEDIA_KIND_BY_EXTENSION)],
   ['media', 'kind', Object.values(limits.MEDIA_KIND_BY_EXTENSION)],
 ]) {
