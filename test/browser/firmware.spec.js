@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures.js';
+import { seedSetlist } from './support/records.js';
+import { openSetlist } from './support/stage.js';
 
 const BADGE = 'Firmware 1.3.0 is available';
 
@@ -12,6 +14,13 @@ async function beginSlowTransfer(app) {
   await openFirmware(app, { link: 'poor' });
   await app.tap('Install');
   await app.getText('Sending to the module').waitFor();
+}
+
+async function openPerformOffline(app, options) {
+  await app.openOffline(options);
+  await seedSetlist(app, 'Friday', [{ title: 'Opener' }]);
+  await openSetlist(app, 'Friday');
+  await app.tap('Perform');
 }
 
 async function readModuleVersion(app) {
@@ -104,7 +113,11 @@ test.describe('with a failing server', () => {
     await app.openConnected({ firmware: 'error' });
     expect((await checked).status()).toBe(500);
     await expect(app.getControl(/^Firmware/)).toBeHidden();
-    await expect(getNotification(app).or(page.getByRole('alert'))).toBeHidden();
+    await app.tap('Settings');
+    await app.tap(/^Firmware/);
+    await expect(app.getText('Could not check for updates')).toBeVisible();
+    // A retrying assertion would pass once a notification or a notice has timed out.
+    expect(await getNotification(app).or(page.getByRole('alert')).count()).toBe(0);
   });
 
   test('after an app restart, Connect goes to Firmware and finishes from the kept file', async ({
@@ -123,9 +136,28 @@ test.describe('with a failing server', () => {
   });
 });
 
-test('a reconnect from another screen opens Firmware for the resumed update', async ({ app }) => {
+test('the notification waits until Perform is closed', async ({ app, page }) => {
+  await openPerformOffline(app, { firmware: 'newer' });
+  const checked = page.waitForResponse(/firmware\/latest/);
+  await app.tap('Connect');
+  await app.tap(/^LT-9/);
+  await (await checked).finished();
+  await app.getControl('Opener', 'heading').hover();
+  expect(await getNotification(app).count()).toBe(0);
+
+  await app.tap('Back');
+
+  await expect(getNotification(app)).toBeVisible();
+});
+
+test('a resumed update opens Firmware only once Perform is closed', async ({ app }) => {
   await beginSlowTransfer(app);
-  await app.openOffline({ link: 'poor' });
+  await openPerformOffline(app, { link: 'poor' });
   await app.tap('Reconnect');
+  await expect(app.getControl('Finish update')).toBeVisible();
+  await expect(app.getControl('Opener', 'heading')).toBeVisible();
+
+  await app.tap('Back');
+
   await expect(app.getText('Sending to the module')).toBeVisible();
 });

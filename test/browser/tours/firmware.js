@@ -1,4 +1,13 @@
 export async function visitScreens(app, inspect) {
+  await app.openOffline();
+  await app.tap('Settings');
+  await app.tap(/^Firmware/);
+  await inspect('no module');
+  await app.tap('Connect');
+  await app.tap(/^LT-9/);
+  await app.getText('Up to date').waitFor();
+  await inspect('up to date');
+
   await app.openConnected({ firmware: 'bad-hash', battery: 'unknown' });
   await app.getControl('Notification', 'status').waitFor();
   await inspect('badge');
