@@ -3,11 +3,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { phone } from './support/nativeBle.js';
 import { emitPdfMessage } from './support/nativePdf.js';
-import { advanceTime, press, renderConnectedPhoneApp } from './support/phoneApp.js';
+import { advanceTime, renderConnectedPhoneApp } from './support/phoneApp.js';
 
-/** By text, because a tab's role differs between the platforms. Home's tile comes before it. */
-async function openTab(label) {
-  fireEvent.press(screen.getAllByText(label).at(-1));
+/** Presses the last match, which is in front. A query by role takes seconds on these screens. */
+async function pressText(text) {
+  fireEvent.press(screen.getAllByText(text, { includeHiddenElements: true }).at(-1));
   await advanceTime(600);
 }
 
@@ -15,24 +15,24 @@ async function importChart() {
   const file = new File(Paths.cache, 'picked.pdf');
   file.write('%PDF-1.4');
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: file.uri, name: 'Groove.pdf' }] });
-  await openTab('Library');
-  await press('Import');
+  await pressText('Library');
+  await pressText('Import');
 }
 
 async function createSong() {
-  await openTab('On Stage');
-  await press('New setlist');
+  await pressText('On Stage');
+  await pressText('New setlist');
   fireEvent.changeText(screen.getByLabelText('Setlist name'), 'Friday');
-  await press('Create');
-  await press('Add song');
+  await pressText('Create');
+  await pressText('Add song');
   fireEvent.changeText(screen.getByLabelText('Title'), 'Night Bus');
-  await press(/Choose kit/);
-  await press(/Classic Maple/);
-  await press('Add chart');
-  await press('Groove');
+  await pressText(/Choose kit/);
+  await pressText(/Classic Maple/);
+  await pressText('Add chart');
+  await pressText('Groove');
   fireEvent(screen.getByLabelText('Tempo value'), 'focus');
   fireEvent.changeText(screen.getByLabelText('Tempo value'), '96');
-  await press('Save');
+  await pressText('Save');
 }
 
 test('a song with an imported chart is performed on the phone adapters', async () => {
@@ -40,7 +40,7 @@ test('a song with an imported chart is performed on the phone adapters', async (
   await importChart();
   await createSong();
 
-  await press('Perform');
+  await pressText('Perform');
   await advanceTime(100);
   emitPdfMessage('loadComplete|3|595|842|[]');
 
