@@ -112,6 +112,14 @@ test('leaving stops the click and the visual beat', async () => {
   assert.deepEqual([getModuleState().isClickOn, getBeatIndex()], [false, null]);
 });
 
+test('leaving gives a notice if the module does not confirm that the click stopped', async () => {
+  await performSongs(SONGS);
+  simulation.radio.setFaults({ isSilent: true });
+  app.performSession.end();
+  await simulation.clock.advanceUntil(() => simulation.getNotice() !== null);
+  assert.equal(simulation.getNotice().code, 'timeout');
+});
+
 test('a silent module leaves the song marked as not loaded', async () => {
   await performSongs(SONGS);
   simulation.radio.setFaults({ isSilent: true });

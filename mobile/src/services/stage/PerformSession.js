@@ -47,19 +47,13 @@ export class PerformSession {
     return this.#loadOnModule(this.#services.songClick.isOn);
   }
 
-  async toggleClick() {
-    const { songClick, link, notices } = this.#services;
-    try {
-      await this.#setClick(!songClick.isOn);
-    } catch (error) {
-      // Offline, the screen already says that the click is silent.
-      if (link.isReady) notices.showError(error);
-    }
+  toggleClick() {
+    return this.#setClick(!this.#services.songClick.isOn).catch(this.#showClickError);
   }
 
   end() {
     this.#services.trackPlayer.stop();
-    this.#setClick(false).catch(ignoreLinkError);
+    this.#setClick(false).catch(this.#showClickError);
   }
 
   get #song() {
@@ -98,4 +92,10 @@ export class PerformSession {
     const { songClick } = this.#services;
     return isOn ? songClick.start(this.#song) : songClick.stop(this.#song);
   }
+
+  /** Offline there is no notice, because the screen already has a banner. */
+  #showClickError = (error) => {
+    const { link, notices } = this.#services;
+    if (link.isReady) notices.showError(error);
+  };
 }
