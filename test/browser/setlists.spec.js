@@ -9,6 +9,15 @@ async function openThreeSongs(app) {
   await openSetlist(app, 'Friday');
 }
 
+/** Drops only once the target row has moved aside, since the list follows a drag frame by frame. */
+async function dragSongDown(app, title, targetTitle) {
+  const getTop = async (name) => (await app.getControl(`Drag ${name}`).boundingBox()).y;
+  const targetTop = await getTop(targetTitle);
+  await app.beginDrag(app.getControl(`Drag ${title}`), 0, targetTop - (await getTop(title)));
+  await expect.poll(() => getTop(targetTitle)).toBeLessThan(targetTop);
+  await app.page.mouse.up();
+}
+
 test('a song built in the editor survives a reload, with its files', async ({ app }) => {
   await app.openConnected();
   await importFiles(
@@ -54,7 +63,7 @@ test('a song built in the editor survives a reload, with its files', async ({ ap
 test('songs are reordered by a drag and by the menu', async ({ app }) => {
   await openThreeSongs(app);
 
-  await app.drag(app.getControl('Drag Alpha'), 0, 150);
+  await dragSongDown(app, 'Alpha', 'Charlie');
   await expect(getSongRows(app)).toHaveText(['1. Bravo', '2. Charlie', '3. Alpha']);
 
   await tapMenuItems(app, 'Charlie', 'Move up');
@@ -72,7 +81,7 @@ test('a drag lands where it is dropped in a scrolled list', async ({ app, page }
     await expect(app.getText('40. Song 40')).toBeInViewport({ timeout: 300 });
   }).toPass();
 
-  await app.drag(app.getControl('Drag Song 35'), 0, 150);
+  await dragSongDown(app, 'Song 35', 'Song 37');
 
   await expect(app.getText('37. Song 35')).toBeVisible();
 });

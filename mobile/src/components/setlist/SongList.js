@@ -5,10 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { COLUMN_STYLE } from '../common/layout.js';
 import { SongRow } from './SongRow.js';
 
-// In a browser, the list's own gesture would take the pointer from the drag, and a positioned or
-// transformed list would have its scroll offset subtracted from each row's measured offset.
 const PLATFORM_PROPS = Platform.select({
-  web: { enabled: false, activationDistance: 5, style: { position: 'static', transform: 'none' } },
+  web: {
+    // The list's own gesture would take the pointer from the drag.
+    enabled: false,
+    activationDistance: 5,
+    // A row's offset is measured once, so neither scrolling nor estimated spacers may shift it.
+    style: { position: 'static', transform: 'none' },
+    disableVirtualization: true,
+  },
 });
 // The library's default spring is overdamped, and a drop counts only once it has settled.
 const DROP_SPRING = { mass: 0.2, stiffness: 500, damping: 20 };
