@@ -1,6 +1,14 @@
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
+// Built once, because constructing a formatter costs far more than using it.
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
 export function formatFileSize(sizeBytes) {
   if (sizeBytes < 1000 * KILOBYTE) return `${Math.ceil(sizeBytes / KILOBYTE)} KB`;
   return `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
@@ -14,13 +22,9 @@ export function formatDuration(durationSec) {
 
 /** Formats an ISO timestamp in the phone's locale and time zone. */
 export function formatDate(timestamp) {
-  return new Date(timestamp).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+  return DATE_FORMAT.format(new Date(timestamp));
 }
 
 export function formatTimeOfDay(timestamp) {
-  return new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return TIME_FORMAT.format(new Date(timestamp));
 }

@@ -1,3 +1,4 @@
+import { runTransfer } from '../http/runTransfer.js';
 import { createFirmwareError } from './firmwareErrors.js';
 
 const FILE_NAME = 'firmware/update.bin';
@@ -50,25 +51,18 @@ export class FirmwareFile {
   }
 
   async #downloadImage({ fileUrl, sizeBytes }, onProgress) {
-    const clock = this.#clock;
-    const controller = new AbortController();
-    const abortDownload = () => controller.abort();
-    let idleTimer = clock.setTimeout(abortDownload, DOWNLOAD_IDLE_TIMEOUT_MS);
-
-    function handleProgress(byteCount) {
-      clock.clearTimeout(idleTimer);
-      idleTimer = clock.setTimeout(abortDownload, DOWNLOAD_IDLE_TIMEOUT_MS);
-      if (byteCount > sizeBytes) abortDownload();
-      else onProgress(byteCount / sizeBytes);
-    }
-
+    const transfer = {
+      clock: this.#clock,
+      idleTimeoutMs: DOWNLOAD_IDLE_TIMEOUT_MS,
+      maxBytes: sizeBytes,
+      onProgress: (byteCount) => onProgress(byteCount / sizeBytes),
+    };
     try {
-      const options = { signal: controller.signal, onProgress: handleProgress };
-      await this.#files.downloadFile(fileUrl, FILE_NAME, options);
+      await runTransfer(transfer, (options) =>
+        this.#files.downloadFile(fileUrl, FILE_NAME, options),
+      );
     } catch (error) {
       throw createFirmwareError('downloadFailed', `Download of ${fileUrl} failed`, error);
-    } finally {
-      clock.clearTimeout(idleTimer);
     }
   }
 }

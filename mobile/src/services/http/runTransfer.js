@@ -1,8 +1,11 @@
 /**
  * Resolves to the result of `startTransfer({ signal, onProgress })`. A large file can take any
- * time, so `signal` aborts only after `idleTimeoutMs` without progress.
+ * time, so `signal` aborts only after `idleTimeoutMs` without progress, or past `maxBytes`.
  */
-export async function runTransfer({ clock, idleTimeoutMs, onProgress }, startTransfer) {
+export async function runTransfer(
+  { clock, idleTimeoutMs, maxBytes = Infinity, onProgress },
+  startTransfer,
+) {
   const controller = new AbortController();
   const startIdleTimer = () => clock.setTimeout(() => controller.abort(), idleTimeoutMs);
   let idleTimer = startIdleTimer();
@@ -10,7 +13,8 @@ export async function runTransfer({ clock, idleTimeoutMs, onProgress }, startTra
   function handleProgress(byteCount) {
     clock.clearTimeout(idleTimer);
     idleTimer = startIdleTimer();
-    onProgress(byteCount);
+    if (byteCount > maxBytes) controller.abort();
+    else onProgress(byteCount);
   }
 
   try {
