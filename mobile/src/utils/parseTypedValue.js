@@ -1,11 +1,22 @@
 import { formatValue, snapValue } from './ranges.js';
+import { toAsciiPunctuation } from './text.js';
 
 /** For each unit, the other spellings that are accepted and their factor. */
 const UNIT_ALIASES = {
   Hz: { hertz: 1 },
   st: { semitone: 1, semitones: 1, semi: 1 },
   ms: { msec: 1, s: 1000, sec: 1000 },
-  s: { sec: 1, secs: 1, second: 1, seconds: 1, ms: 0.001, min: 60 },
+  s: {
+    sec: 1,
+    secs: 1,
+    second: 1,
+    seconds: 1,
+    ms: 0.001,
+    min: 60,
+    mins: 60,
+    minute: 60,
+    minutes: 60,
+  },
   ':1': { to1: 1 },
 };
 
@@ -22,7 +33,8 @@ export function parseTypedValue(range, text) {
   const limits = `${formatValue(range, range.min)} to ${formatValue(range, range.max)}`;
   const notANumber = { error: `That is not a number. Type a value from ${limits}.` };
 
-  const match = NUMBER_PATTERN.exec(normalizeText(text));
+  const normalized = normalizeText(text);
+  const match = NUMBER_PATTERN.exec(range.unit === 's' ? convertClockTime(normalized) : normalized);
   if (!match) return notANumber;
   const [, sign, paddedDigits, kiloSuffix, kiloDecimals, unitText] = match;
   // "1k5" is shorthand for 1.5k.
@@ -44,13 +56,15 @@ export function parseTypedValue(range, text) {
 }
 
 function normalizeText(text) {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\u2019/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+  return toAsciiPunctuation(text.normalize('NFKC')).toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Turns "2:30" into "150". */
+function convertClockTime(text) {
+  return text.replace(
+    /^(\d+):([0-5]\d)$/,
+    (_, minutes, seconds) => Number(minutes) * 60 + Number(seconds),
+  );
 }
 
 function parseDigits(digits) {

@@ -25,6 +25,14 @@ for (const [field, cases] of Object.entries(ACCEPTED_VALUES)) {
   }
 }
 
+for (const text of ['150', '2:30', '2.5 min', '2,5 minutes']) {
+  test(`a duration reads "${text}" as 150 s`, () => {
+    assert.deepEqual(parseTypedValue({ min: 10, max: 600, step: 5, unit: 's' }, text), {
+      value: 150,
+    });
+  });
+}
+
 for (const text of ['', 'loud', '-', '1.2.3', '1 2', '--3', 'NaN', 'Infinity']) {
   test(`"${text}" is not a number`, () => {
     assert.match(parseField('eq.low.freqHz', text).error, /not a number/);
