@@ -142,6 +142,7 @@ export class VirtualModule {
     const installed = this.bootLoader.commitImage();
     if (!installed) return RESULT.invalidImage;
     this.flash.firmwareVersion = installed.version;
+    this.protocolVersion = PROTOCOL_VERSION;
     this.installedImage = installed.image;
     this.#clock.setTimeout(() => this.powerCycle(), RESTART_DELAY_MS);
     return RESULT.ok;
