@@ -1,5 +1,5 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ChartPager } from '../components/chart/ChartPager.js';
@@ -21,8 +21,10 @@ export function PerformScreen({ navigation }) {
   const { performSession } = useServices();
   const { width, height } = useWindowDimensions();
   const song = usePerform(({ songs, songIndex }) => songs[songIndex]);
+  // A chart takes longer than a frame to open anyway, so the title and tempo do not wait for it.
+  const chartSong = useDeferredValue(song);
   const isLandscape = width > height;
-  const hasChart = song.chartIds.length > 0;
+  const hasChart = chartSong.chartIds.length > 0;
   const isCompact = hasChart && !isLandscape;
   const paneWidth = isLandscape ? width * LANDSCAPE_PANE_FRACTION : width;
   useScreenAwake();
@@ -43,7 +45,7 @@ export function PerformScreen({ navigation }) {
             </StepperBox>
           )}
         </View>
-        {hasChart && <ChartPager key={song.id} hasTitle chartIds={song.chartIds} />}
+        {hasChart && <ChartPager key={chartSong.id} hasTitle chartIds={chartSong.chartIds} />}
         {!hasChart && isLandscape && (
           <Fill>
             <EmptyState icon={FileMusic} color={colors.control} title="No chart for this song" />

@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
+import { useDeferredValue } from 'react';
 import { usePreference } from '../../hooks/stores.js';
 import { getResumeIndex } from '../../utils/setlists.js';
 import { Button } from '../common/Button.js';
@@ -7,7 +8,9 @@ import { Caption } from '../common/typography.js';
 
 /** The Perform button, and the song at which it starts. `onPerform` gets that song's index. */
 export function PerformLauncher({ setlistId, songs, onPerform }) {
-  const resumeIndex = getResumeIndex(usePreference('stagePosition'), setlistId, songs);
+  // Deferred, because it changes under the Perform screen on every Next.
+  const position = useDeferredValue(usePreference('stagePosition'));
+  const resumeIndex = getResumeIndex(position, setlistId, songs);
   const verb = resumeIndex > 0 ? 'Continues' : 'Starts';
   return (
     <>
