@@ -1,28 +1,23 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { del, get, set } from 'idb-keyval';
-import { playHaptic } from 'lugtone-mobile/src/device/haptics.js';
-import { keepScreenAwake } from 'lugtone-mobile/src/device/keepScreenAwake.js';
+import { createCommonParts } from 'lugtone-mobile/src/device/createCommonParts.js';
 import { BlobFileStore } from './BlobFileStore.js';
-import { createAccountParts } from './createAccountParts.js';
-import { createFirmwareParts } from './createFirmwareParts.js';
-import { createStageParts } from './createStageParts.js';
+import { CanvasPdfView } from './CanvasPdfView.js';
+import { pageNotifications } from './pageNotifications.js';
 
-/** The real adapters that work in a browser, and stand-ins for the rest. */
-export function createBrowserDevice({ radio, clock }, options) {
+/** The real parts that work in a browser, and a stand-in for each of the others. */
+export function createBrowserDevice({ radio }, { firmware = 'current', battery = '100' }) {
+  const commonParts = createCommonParts();
+  const { origin } = window.location;
   return {
+    ...commonParts,
     radio,
-    storage: AsyncStorage,
     files: new BlobFileStore({ get, set, delete: del }),
-    clock,
-    createId: randomUUID,
-    fetch: (url, init) => fetch(url, init),
-    playHaptic,
-    keepScreenAwake,
+    PdfView: CanvasPdfView,
+    secureStorage: commonParts.storage,
+    notifications: pageNotifications,
+    getBatteryPercent: async () => (battery === 'unknown' ? null : Number.parseFloat(battery)),
     // Stands for a user who grants the permission in the system's settings and comes back.
     openSystemSettings: () => radio.setState('ready'),
-    ...createStageParts(options),
-    ...createFirmwareParts(options),
-    ...createAccountParts(options),
+    serverUrls: { backend: `${origin}/api`, firmware: `${origin}/fake-firmware/${firmware}` },
   };
 }

@@ -1,29 +1,26 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import Constants from 'expo-constants';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { createElement } from 'react';
 import { Linking } from 'react-native';
+import { getBatteryPercent } from './battery.js';
 import { BleRadio } from './ble/BleRadio.js';
-import { createAccountParts } from './createAccountParts.js';
-import { createFirmwareParts } from './createFirmwareParts.js';
-import { createStageParts } from './createStageParts.js';
+import { createCommonParts } from './createCommonParts.js';
 import { fileStore } from './fileStore.js';
-import { playHaptic } from './haptics.js';
-import { keepScreenAwake } from './keepScreenAwake.js';
-import { systemClock } from './systemClock.js';
+import { notifications } from './notifications.js';
 
 /** The real device parts that App runs on. */
 export function createPhoneDevice() {
+  const commonParts = createCommonParts();
+  const serverUrl = Constants.expoConfig.extra?.serverUrl ?? null;
   return {
-    radio: new BleRadio({ storage: AsyncStorage }),
-    storage: AsyncStorage,
+    ...commonParts,
+    radio: new BleRadio({ storage: commonParts.storage }),
     files: fileStore,
-    clock: systemClock,
-    createId: randomUUID,
-    fetch: (url, options) => fetch(url, options),
-    playHaptic,
-    keepScreenAwake,
+    PdfView: (props) => createElement(require('./PdfView.js').PdfView, props),
+    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    notifications,
+    getBatteryPercent,
     openSystemSettings: () => Linking.openSettings(),
-    ...createStageParts(),
-    ...createFirmwareParts(),
-    ...createAccountParts(),
+    serverUrls: { backend: serverUrl, firmware: serverUrl },
   };
 }
