@@ -1,5 +1,7 @@
 // A hook for each service's state. A component renders only when its selector's result changes.
+import { useContext } from 'react';
 import { useStore } from 'zustand';
+import { KitStoreContext } from '../contexts/KitStoreContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { getInstrumentName } from '../utils/parameterText.js';
 
@@ -8,8 +10,15 @@ export const useConnection = (selector) => useStore(useServices().connection.sto
 export const useDiscovery = (selector) => useStore(useServices().discovery.store, selector);
 export const useCatalog = (selector) => useStore(useServices().catalog.store, selector);
 export const useUserData = (selector) => useStore(useServices().userData.store, selector);
-export const useKit = (selector) => useStore(useServices().buffer.store, selector);
 export const useEditHistory = (selector) => useStore(useServices().editor.history.store, selector);
+
+export function useKit(selector) {
+  const { buffer } = useServices();
+  return useStore(useContext(KitStoreContext) ?? buffer.store, selector);
+}
+
+/** For a handle that follows a finger. `useKit` refreshes less often during a drag. */
+export const useLiveKit = (selector) => useStore(useServices().buffer.store, selector);
 
 export const useParameterValue = (parameterId) => useKit((kit) => kit.values[parameterId]);
 

@@ -5,9 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { colors } from '../constants/theme.js';
-import { STACK_ROUTES } from './routes.js';
+import { useBackgroundSteps } from '../hooks/useBackgroundSteps.js';
+import { STACK_ROUTES, TAB_ROUTES } from './routes.js';
+import { wrapScreen } from './ScreenKitProvider.js';
 import { useFirmwareNavigation } from './useFirmwareNavigation.js';
-import { usePreloadedScreens } from './usePreloadedScreens.js';
 
 const Stack = createStackNavigator();
 
@@ -29,7 +30,8 @@ const getTabNavigator = () => require('./TabNavigator.js').TabNavigator;
 export function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   const handleStateChange = useFirmwareNavigation(navigationRef);
-  usePreloadedScreens();
+  // Loads the screens' code after the start, so that no first tap pays for it.
+  useBackgroundSteps(() => [...TAB_ROUTES, ...STACK_ROUTES].map((route) => route.getComponent));
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -37,7 +39,11 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator initialRouteName="Connect" screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        initialRouteName="Connect"
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={wrapScreen}
+      >
         <Stack.Screen name="Tabs" getComponent={getTabNavigator} />
         {STACK_ROUTES.map(({ name, getComponent }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />

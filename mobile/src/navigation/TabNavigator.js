@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts } from '../constants/theme.js';
 import { TAB_ROUTES } from './routes.js';
+import { wrapScreen } from './ScreenKitProvider.js';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
@@ -16,7 +17,7 @@ export function TabNavigator() {
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={wrapScreen}>
       {TAB_ROUTES.map(({ name, label, icon: Icon, getComponent }) => (
         <Tab.Screen
           key={name}

@@ -1,16 +1,15 @@
 // Screens load on first use, through `getComponent`, which keeps them out of the app's start.
 import Drum from 'lucide-react-native/icons/drum';
 import House from 'lucide-react-native/icons/house';
-import { ACCOUNT_ROUTES } from './accountRoutes.js';
-import { FIRMWARE_ROUTES } from './firmwareRoutes.js';
-import { STAGE_ROUTES, STAGE_TABS } from './stageRoutes.js';
-import { TRAINING_ROUTES } from './trainingRoutes.js';
+import Library from 'lucide-react-native/icons/library';
+import ListMusic from 'lucide-react-native/icons/list-music';
 
 // prettier-ignore
 export const TAB_ROUTES = [
   { name: 'Home', label: 'Home', icon: House, getComponent: () => require('../screens/HomeScreen.js').HomeScreen },
   { name: 'Kits', label: 'Kits', icon: Drum, getComponent: () => require('../screens/KitListScreen.js').KitListScreen },
-  ...STAGE_TABS,
+  { name: 'OnStage', label: 'On Stage', icon: ListMusic, getComponent: () => require('../screens/OnStageScreen.js').OnStageScreen },
+  { name: 'Library', label: 'Library', icon: Library, getComponent: () => require('../screens/LibraryScreen.js').LibraryScreen },
 ];
 
 /** These sit above the tabs, where leaving can be intercepted. */
@@ -23,8 +22,15 @@ export const STACK_ROUTES = [
   { name: 'Mixer', getComponent: () => require('../screens/MixerScreen.js').MixerScreen },
   { name: 'Effects', getComponent: () => require('../screens/EffectsScreen.js').EffectsScreen },
   { name: 'Routing', getComponent: () => require('../screens/RoutingScreen.js').RoutingScreen },
-  ...STAGE_ROUTES,
-  ...TRAINING_ROUTES,
-  ...FIRMWARE_ROUTES,
-  ...ACCOUNT_ROUTES,
+  { name: 'Chart', getComponent: () => require('../screens/ChartScreen.js').ChartScreen },
+  { name: 'Setlist', getComponent: () => require('../screens/SetlistScreen.js').SetlistScreen },
+  { name: 'SongEditor', getComponent: () => require('../screens/SongEditorScreen.js').SongEditorScreen },
+  { name: 'Perform', getComponent: () => require('../screens/PerformScreen.js').PerformScreen },
+  { name: 'Training', getComponent: () => require('../screens/TrainingScreen.js').TrainingScreen },
+  { name: 'ExerciseSetup', getComponent: () => require('../screens/ExerciseSetupScreen.js').ExerciseSetupScreen },
+  { name: 'Exercise', getComponent: () => require('../screens/ExerciseScreen.js').ExerciseScreen },
+  { name: 'PastSession', getComponent: () => require('../screens/PastSessionScreen.js').PastSessionScreen },
+  { name: 'Firmware', getComponent: () => require('../screens/FirmwareScreen.js').FirmwareScreen },
+  { name: 'Settings', getComponent: () => require('../screens/SettingsScreen.js').SettingsScreen },
+  { name: 'SignIn', getComponent: () => require('../screens/SignInScreen.js').SignInScreen },
 ];

@@ -8,6 +8,8 @@ const DEFAULT_PREFERENCES = {
   isStrikeToSelectOn: true,
   favouriteInstrumentIds: [],
   recentInstrumentIds: [],
+  /** `{ setlistId, songId }` of the last song performed. */
+  stagePosition: null,
   /** `{ accountId, finishedAt }` of this phone's last complete backup. */
   lastBackup: null,
 };

@@ -1,6 +1,6 @@
 // "Values" and "changes" are both plain objects that map parameter ids to numbers.
 import { PADS } from '../constants/pads.js';
-import { KIT_PARAMETERS } from '../constants/parameters.js';
+import { PARAMETERS } from '../constants/parameters.js';
 
 export function filterValues(values, predicate) {
   return Object.fromEntries(Object.entries(values).filter(([id, value]) => predicate(id, value)));
@@ -16,11 +16,10 @@ export function countValues(values) {
 
 /** The kit parameters of `values` that differ from `savedValues`. */
 export function diffKit(values, savedValues) {
-  const edits = {};
-  for (const { id } of KIT_PARAMETERS) {
-    if (values[id] !== savedValues[id]) edits[id] = values[id];
-  }
-  return edits;
+  return filterValues(
+    values,
+    (id, value) => PARAMETERS[id].isKitParameter && value !== savedValues[id],
+  );
 }
 
 /** Turns `{ tune: 2 }` into `{ 'snare.tune': 2 }`. */

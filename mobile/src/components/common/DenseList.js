@@ -39,7 +39,7 @@ export function DenseList({
       renderItem={({ item }) => renderRow(item)}
       getItemLayout={getRowLayout}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
       {...listProps}

@@ -5,16 +5,15 @@ import { useParameter } from '../../hooks/useParameter.js';
 import { SliderRow } from './SliderRow.js';
 
 /** A SliderRow bound to a module parameter. `hasTicks` plays a haptic on every step. */
-export function ParameterSlider({ id, label, name, hasTicks = false }) {
+export function ParameterSlider({ id, label, name, hasTicks = false, isHeld }) {
   const parameter = PARAMETERS[id];
   const { value, setValue, disabled } = useParameter(id);
   const beginEditGesture = useEditGesture();
   const playHaptic = useHaptics();
 
   function handleChange(nextValue) {
-    if (nextValue === value) return;
-    if (hasTicks) playHaptic('tick');
-    setValue(nextValue);
+    const hasChanged = setValue(nextValue);
+    if (hasChanged && hasTicks) playHaptic('tick');
   }
 
   return (
@@ -26,6 +25,7 @@ export function ParameterSlider({ id, label, name, hasTicks = false }) {
       range={parameter}
       value={value}
       disabled={disabled}
+      isHeld={isHeld}
       onChange={handleChange}
       onGestureBegin={beginEditGesture}
     />

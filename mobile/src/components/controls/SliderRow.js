@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useHeldValue } from '../../hooks/useHeldValue.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { formatValue, stepValue } from '../../utils/ranges.js';
 import { FieldError } from '../common/FieldError.js';
@@ -18,7 +19,8 @@ import { ValueField } from './ValueField.js';
  *
  * `range` is `{ min, max, step, scale?, unit? }`. `label` is text or an element, and `name` the
  * accessible name where `label` is not enough. `onGestureBegin()` runs when a drag, hold or typing
- * starts, and returns the function to run when it ends.
+ * starts, and returns the function to run when it ends. `isHeld` says that another control is
+ * dragging the value.
  */
 export function SliderRow({
   label,
@@ -28,12 +30,13 @@ export function SliderRow({
   onChange,
   onGestureBegin,
   disabled = false,
+  isHeld = false,
 }) {
   const accessibleName = name ?? label;
   const [error, setError] = useState(null);
   // During a drag only the readout follows `value`; the other parts have no reason to render.
-  const [dragStartValue, setDragStartValue] = useState(null);
-  const restingValue = dragStartValue ?? value;
+  const [isDragging, setIsDragging] = useState(false);
+  const restingValue = useHeldValue(value, isDragging || isHeld);
 
   const changeValue = useStableCallback((nextValue) => {
     if (error) setError(null);
@@ -42,10 +45,10 @@ export function SliderRow({
   const stepBy = useStableCallback((direction) => changeValue(stepValue(range, value, direction)));
   const beginDrag = useStableCallback(() => {
     commitPendingInput();
-    setDragStartValue(value);
+    setIsDragging(true);
     const endGesture = onGestureBegin?.();
     return () => {
-      setDragStartValue(null);
+      setIsDragging(false);
       endGesture?.();
     };
   });

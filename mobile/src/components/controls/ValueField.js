@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 import { colors, fonts, radii, sizes, spacing } from '../../constants/theme.js';
@@ -31,17 +31,20 @@ export function ValueField({ name, range, value, disabled, onChange, onError, on
   const { beginGesture: beginTyping, endGesture: endTyping } = useGesture(() => {
     setIsFocused(true);
     const endOuterGesture = onGestureBegin?.();
-    const unregister = registerPendingInput(() => {
-      commitText();
-      inputRef.current?.blur();
-    });
     return () => {
-      unregister();
       commitText();
       setIsFocused(false);
       endOuterGesture?.();
     };
   });
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    return registerPendingInput(() => {
+      endTyping();
+      inputRef.current?.blur();
+    });
+  }, [isFocused, endTyping]);
 
   return (
     <Box>

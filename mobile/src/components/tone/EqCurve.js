@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { EQ_BANDS } from '../../constants/parameters.js';
 import { colors } from '../../constants/theme.js';
 import { useKit } from '../../hooks/stores.js';
-import { createCurvePaths } from './eqGeometry.js';
+import { createCurvePath } from './eqGeometry.js';
 
 export function EqCurve({ groupId, width }) {
   const frequencies = useBandValues(groupId, 'freqHz');
@@ -14,19 +14,14 @@ export function EqCurve({ groupId, width }) {
     gainDb: gains[index],
     q: qualityFactors[index],
   }));
-  const { line, area } = createCurvePaths(bands, width);
   return (
-    <>
-      <Path d={area} fill={colors.valueTint} />
-      <Path
-        testID="eq-curve"
-        d={line}
-        fill="none"
-        stroke={colors.value}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-    </>
+    <Path
+      d={createCurvePath(bands, width)}
+      fill={colors.valueTint}
+      stroke={colors.value}
+      strokeWidth={2}
+      strokeLinejoin="round"
+    />
   );
 }
 

@@ -9,7 +9,7 @@ import { EqGrid } from './EqGrid.js';
 import { EqHandle } from './EqHandle.js';
 
 /** Hidden from screen readers, since the sliders below it set the same values. */
-export function EqGraph({ groupId, selectedBandId, onSelectBand }) {
+export function EqGraph({ groupId, selectedBandId, onDragBegin }) {
   const [width, setWidth] = useState(0);
   return (
     <GestureHandlerRootView
@@ -31,7 +31,7 @@ export function EqGraph({ groupId, selectedBandId, onSelectBand }) {
               number={index + 1}
               graphWidth={width}
               isSelected={band.id === selectedBandId}
-              onSelect={onSelectBand}
+              onDragBegin={onDragBegin}
             />
           ))}
         </>

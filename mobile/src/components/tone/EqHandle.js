@@ -5,11 +5,9 @@ import { styled } from 'styled-components/native';
 import { PARAMETERS } from '../../constants/parameters.js';
 import { bandColors, colors, sizes } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useParameterValue } from '../../hooks/stores.js';
-import { useEditGesture } from '../../hooks/useEditGesture.js';
+import { useLiveKit } from '../../hooks/stores.js';
 import { useGesture } from '../../hooks/useGesture.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
-import { commitPendingInput } from '../common/pendingInput.js';
 import { Small } from '../common/typography.js';
 import { frequencyToX, gainToY, xToFrequency, yToGain } from './eqGeometry.js';
 
@@ -17,22 +15,20 @@ import { frequencyToX, gainToY, xToFrequency, yToGain } from './eqGeometry.js';
 const DRAG_THRESHOLD = 3;
 
 /** One band on the graph: sideways sets its frequency, up and down its gain. */
-export function EqHandle({ groupId, band, number, graphWidth, isSelected, onSelect }) {
+export function EqHandle({ groupId, band, number, graphWidth, isSelected, onDragBegin }) {
   const { editor, buffer } = useServices();
   const frequencyId = `${groupId}.eq.${band.id}.freqHz`;
   const gainId = `${groupId}.eq.${band.id}.gainDb`;
-  const { beginGesture, endGesture } = useGesture(useEditGesture());
+  const { beginGesture, endGesture } = useGesture(() => onDragBegin(band.id));
   const grabOffsetRef = useRef(null);
 
   const beginDrag = useStableCallback(({ absoluteX, absoluteY }) => {
-    commitPendingInput();
+    beginGesture();
     const { values } = buffer.store.getState();
     grabOffsetRef.current = {
       x: frequencyToX(values[frequencyId], graphWidth) - absoluteX,
       y: gainToY(values[gainId]) - absoluteY,
     };
-    onSelect(band.id);
-    beginGesture();
   });
 
   const moveHandle = useStableCallback(({ absoluteX, absoluteY }) => {
@@ -71,8 +67,11 @@ export function EqHandle({ groupId, band, number, graphWidth, isSelected, onSele
 
 /** Subscribes by itself, so that a drag does not render the gesture detector. */
 function HandlePosition({ frequencyId, gainId, graphWidth, children }) {
-  const translateX = frequencyToX(useParameterValue(frequencyId), graphWidth);
-  const translateY = gainToY(useParameterValue(gainId));
+  const translateX = frequencyToX(
+    useLiveKit((kit) => kit.values[frequencyId]),
+    graphWidth,
+  );
+  const translateY = gainToY(useLiveKit((kit) => kit.values[gainId]));
   return (
     <View style={[ORIGIN_STYLE, { transform: [{ translateX }, { translateY }] }]}>{children}</View>
   );

@@ -20,21 +20,18 @@ export const xToFrequency = (x, width) =>
 export const gainToY = (gainDb) => INSET + (1 - toFraction(GAIN, gainDb)) * PLOT_HEIGHT;
 export const yToGain = (y) => fromFraction(GAIN, 1 - (y - INSET) / PLOT_HEIGHT);
 
-/** SVG path data for the curve (`line`) and for the region between it and 0 dB (`area`). */
-export function createCurvePaths(bands, width) {
+/** SVG path data that leaves and rejoins the 0 dB line outside the graph, so it can also be filled. */
+export function createCurvePath(bands, width) {
   const getGainDb = createEqResponse(bands);
   // Band centres are sampled too, so that a narrow peak reaches its handle.
-  const sampleXs = [width - INSET, ...bands.map(({ freqHz }) => frequencyToX(freqHz, width))];
-  for (let x = INSET; x < width - INSET; x += SAMPLE_SPACING) sampleXs.push(x);
-  const points = sampleXs
-    .sort((first, second) => first - second)
-    .map(
-      (x) => `${roundCoordinate(x)},${roundCoordinate(gainToY(getGainDb(xToFrequency(x, width))))}`,
-    );
-  const line = `M${points.join('L')}`;
-  return { line, area: `${line}V${gainToY(0)}H${INSET}Z` };
-}
+  const sampleXs = bands.map(({ freqHz }) => frequencyToX(freqHz, width));
+  for (let x = -SAMPLE_SPACING; x < width + 2 * SAMPLE_SPACING; x += SAMPLE_SPACING)
+    sampleXs.push(x);
 
-function roundCoordinate(coordinate) {
-  return Math.round(coordinate * 10) / 10;
+  let path = `M${-SAMPLE_SPACING},${gainToY(0)}`;
+  for (const x of Float64Array.from(sampleXs).sort()) {
+    const hz = Math.min(xToFrequency(x, width), FREQUENCY.max);
+    path += `L${x},${gainToY(getGainDb(hz)).toFixed(1)}`;
+  }
+  return `${path}V${gainToY(0)}`;
 }

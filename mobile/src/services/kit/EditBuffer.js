@@ -23,6 +23,8 @@ export class EditBuffer {
     edits: {},
     lostEdits: {},
     isComparing: false,
+    /** Whether a control is being dragged, held or typed in. */
+    isGestureActive: false,
     isOnline: false,
     /** Null, `loading` or `saving`. */
     activity: null,
@@ -50,7 +52,7 @@ export class EditBuffer {
 
   /** Shows a cached kit, with its draft on top, until the module is connected. */
   showCachedKit(kit) {
-    this.#update({ ...kit, values: { ...kit.values, ...this.#drafts.getEdits(kit) } });
+    this.#update(kit, { ...kit.values, ...this.#drafts.getEdits(kit) });
   }
 
   clear() {
@@ -59,13 +61,13 @@ export class EditBuffer {
 
   /** Sets values that the user chose. They replace any lost edit of the same parameter. */
   setValues(changes) {
-    const { values, lostEdits } = this.store.getState();
+    const { lostEdits } = this.store.getState();
     Object.assign(
       this.#fallbackEdits,
       filterValues(lostEdits, (id) => id in changes),
     );
     this.#link.sendParameters(changes);
-    this.#update({ values: { ...values, ...changes }, lostEdits: omitIds(lostEdits, changes) });
+    this.#update({ lostEdits: omitIds(lostEdits, changes) }, changes);
   }
 
   startCompare() {
@@ -87,7 +89,7 @@ export class EditBuffer {
   /** Replaces the part of a slot's draft that the module does not hold. */
   setLostEdits(slot, lostEdits) {
     const { moduleId, slot: activeSlot } = this.store.getState();
-    if (slot === activeSlot) this.#update({ lostEdits });
+    if (slot === activeSlot) this.#update({ lostEdits }, {});
     else this.#drafts.setEdits({ moduleId, slot }, lostEdits);
     this.#drafts.flush();
   }
@@ -120,7 +122,10 @@ export class EditBuffer {
 
   #acceptValues(moduleValues, protectedEdits) {
     this.#fallbackEdits = omitIds(this.#fallbackEdits, moduleValues);
-    this.#mergeValues(moduleValues, protectedEdits, {});
+    const { values, isComparing } = this.store.getState();
+    const isExpected =
+      !isComparing && Object.keys(moduleValues).every((id) => moduleValues[id] === values[id]);
+    if (!isExpected) this.#mergeValues(moduleValues, protectedEdits, {});
   }
 
   #mergeValues(moduleValues, protectedEdits, kitChanges) {
@@ -135,15 +140,16 @@ export class EditBuffer {
       { ...kit.lostEdits, ...filterValues(protectedEdits, (id) => id in accepted) },
       (id, value) => !isSavedValue(id, value) && isSavedValue(id, accepted[id] ?? kit.values[id]),
     );
-    this.#update({ ...kitChanges, values: { ...kit.values, ...accepted }, lostEdits });
+    this.#update({ ...kitChanges, lostEdits }, accepted);
     if (Object.keys(accepted).some((id) => PARAMETERS[id].isKitParameter)) this.endCompare();
   }
 
-  #update(changes) {
-    const kit = { ...this.store.getState(), ...changes };
-    const edits = diffKit(kit.values, kit.savedValues);
+  /** `newValues` has to hold every parameter if `fields` has other `savedValues`. */
+  #update(fields, newValues) {
+    const kit = { ...this.store.getState(), ...fields };
+    const edits = diffKit({ ...kit.edits, ...newValues }, kit.savedValues);
     this.#drafts.setEdits(kit, { ...kit.lostEdits, ...edits });
-    this.store.setState({ ...changes, edits });
+    this.store.setState({ ...fields, values: { ...kit.values, ...newValues }, edits });
   }
 }
 

@@ -25,25 +25,28 @@ export class KitEditor {
   }
 
   setValue(parameterId, value) {
-    this.applyChanges({ [parameterId]: value }, getFullLabel(PARAMETERS[parameterId]));
+    return this.applyChanges({ [parameterId]: value }, getFullLabel(PARAMETERS[parameterId]));
   }
 
-  /** Snaps and sends the values that differ, as one undo step named `label`. */
+  /** Sends the values that differ, as one undo step named `label`. Returns whether any did. */
   applyChanges(changes, label) {
-    if (!this.#isEditable()) return;
+    if (!this.#isEditable()) return false;
     const { values } = this.#buffer.store.getState();
     const after = this.#sendChanges(changes);
-    if (countValues(after) === 0) return;
+    if (countValues(after) === 0) return false;
     const before = pickValues(values, Object.keys(after));
     this.history.recordStep({ label, before, after }, this.#gestureCount > 0);
+    return true;
   }
 
   /** Merges all changes into one undo step until the returned function is called. */
   beginGesture() {
     this.#gestureCount += 1;
+    this.#buffer.store.setState({ isGestureActive: true });
     return () => {
       this.#gestureCount -= 1;
       if (this.#gestureCount > 0) return;
+      this.#buffer.store.setState({ isGestureActive: false });
       this.history.closeStep();
       this.#drafts.flush();
     };

@@ -1,4 +1,0 @@
-// prettier-ignore
-export const FIRMWARE_ROUTES = [
-  { name: 'Firmware', getComponent: () => require('../screens/FirmwareScreen.js').FirmwareScreen },
-];
