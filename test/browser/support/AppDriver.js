@@ -2,6 +2,8 @@
 export class AppDriver {
   tapCount = 0;
 
+  #repeatStart = null;
+
   constructor(page) {
     this.page = page;
     this.module = createRigProxy(page, 'module');
@@ -19,13 +21,20 @@ export class AppDriver {
   }
 
   async openConnected(options) {
+    this.#repeatStart = () => this.openConnected(options);
     await this.open(options);
     await this.connect();
   }
 
   async openOffline(options) {
+    this.#repeatStart = () => this.openOffline(options);
     await this.open(options);
     await this.tap('Continue without module');
+  }
+
+  /** Restarts the app, and returns to Home the way it was last opened. */
+  restart() {
+    return this.#repeatStart();
   }
 
   async openPad(padName, options) {

@@ -14,10 +14,7 @@ function openRecordStore(page) {
   return new RecordStore({ storage });
 }
 
-/**
- * Stores records with new ids, and resolves to them. The app reads a collection once, so call this
- * before the first screen that shows it.
- */
+/** Stores records with new ids, and resolves to them. The app sees them after a restart. */
 export async function seedRecords(app, collection, fieldSets) {
   const updatedAt = new Date().toISOString();
   const records = fieldSets.map((fields) => ({ id: randomUUID(), updatedAt, ...fields }));
@@ -27,7 +24,7 @@ export async function seedRecords(app, collection, fieldSets) {
   return records;
 }
 
-/** `songs` are song fields, with imported media named by `chartTitles` and `trackTitle`. */
+/** Restarts the app. `songs` name their imported media by `chartTitles` and `trackTitle`. */
 export async function seedSetlist(app, name, songs) {
   const media = await openRecordStore(app.page).readAll('media');
   const findMediaId = (title) => media.find((item) => item.title === title).id;
@@ -39,4 +36,5 @@ export async function seedSetlist(app, name, songs) {
   }));
   const songIds = (await seedRecords(app, 'songs', fieldSets)).map(({ id }) => id);
   await seedRecords(app, 'setlists', [{ name, songIds }]);
+  await app.restart();
 }
