@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.js';
 
-const { SCREENSHOT_DIRECTORY } = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const SIZES = ['360x640', '1180x820', ...(SCREENSHOT_DIRECTORY ? ['390x844', '844x390'] : [])];
 const FADE_MS = 250;
 

@@ -47,3 +47,9 @@ test('iOS explains Bluetooth, and asks for no microphone', () => {
 test('stored data is included in iOS device backups', () => {
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
 });
+
+test('AsyncStorage on Android may grow to 64 MB', () => {
+  const { gradleProperties } = config._internal.modResults.android;
+  const property = gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+  assert.equal(property.value, '64');
+});
