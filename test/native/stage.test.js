@@ -7,7 +7,7 @@ import { advanceTime, renderConnectedPhoneApp } from './support/phoneApp.js';
 
 /** Presses the last match, which is in front. A query by role takes seconds on these screens. */
 async function pressText(text) {
-  fireEvent.press(screen.getAllByText(text, { includeHiddenElements: true }).at(-1));
+  fireEvent.press(screen.getAllByText(text).at(-1));
   await advanceTime(600);
 }
 
