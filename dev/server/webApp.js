@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import express from 'express';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { runExpo, spawnExpo } from './expoCli.js';
+import { runExpo, spawnExpo, WORKER_FLAGS } from './expoCli.js';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const POLL_INTERVAL_MS = 200;
@@ -28,7 +28,7 @@ export async function serveProductionBuild() {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'lugtone-preview-'));
   process.on('exit', () => rmSync(outputDirectory, { recursive: true, force: true }));
   await runExpo(
-    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, ...WORKER_FLAGS],
     PROJECT_DIRECTORY,
   );
   return express.static(outputDirectory);

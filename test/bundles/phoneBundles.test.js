@@ -1,37 +1,32 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { runExpo } from 'lugtone-dev/server/expoCli.js';
+import { runExpo, WORKER_FLAGS } from 'lugtone-dev/server/expoCli.js';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+// The Hermes compiler has no Linux build for Arm.
+const BYTECODE_FLAGS = process.platform === 'linux' && process.arch !== 'x64' ? [] : ['--bytecode'];
 
-/** Builds a production bundle, and resolves to the paths of the source files in it. */
-async function listBundledSources(project, platform) {
+/**
+ * Builds a production bundle with the command that Gradle and Xcode run, and resolves to the paths
+ * of its source files. Every entry is built as part of `mobile`, so that they share Metro's cache.
+ */
+async function listBundledSources(entryFile, platform, extraFlags = []) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lugtone-bundle-'));
-  // The Hermes compiler has no Linux build for Arm.
-  const bytecodeFlags =
-    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const flags = {
+    '--platform': platform,
+    '--dev': 'false',
+    '--minify': 'false',
+    '--entry-file': path.join(ROOT_DIRECTORY, entryFile),
+    '--bundle-output': path.join(outputDirectory, 'bundle'),
+    '--sourcemap-output': path.join(outputDirectory, 'bundle.map'),
+  };
+  const args = [...Object.entries(flags).flat(), ...WORKER_FLAGS, ...extraFlags];
   try {
-    await runExpo(
-      [
-        'export',
-        '--platform',
-        platform,
-        '--source-maps',
-        '--output-dir',
-        outputDirectory,
-        ...bytecodeFlags,
-      ],
-      path.join(ROOT_DIRECTORY, project),
-    );
-    const files = await readdir(outputDirectory, { recursive: true });
-    const mapPath = path.join(
-      outputDirectory,
-      files.find((file) => file.endsWith('.map')),
-    );
-    return JSON.parse(await readFile(mapPath, 'utf8')).sources;
+    await runExpo(['export:embed', ...args], path.join(ROOT_DIRECTORY, 'mobile'));
+    return JSON.parse(await readFile(flags['--sourcemap-output'], 'utf8')).sources;
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
@@ -39,7 +34,7 @@ async function listBundledSources(project, platform) {
 
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} bundle has the Bluetooth adapter and no development code`, async () => {
-    const sources = await listBundledSources('mobile', platform);
+    const sources = await listBundledSources('mobile/index.js', platform, BYTECODE_FLAGS);
     assert.ok(sources.includes('/mobile/src/device/ble/BleRadio.js'));
     assert.deepEqual(
       sources.filter((source) => /^\/(dev|test|bench)\//.test(source)),
@@ -49,6 +44,6 @@ for (const platform of ['android', 'ios']) {
 }
 
 test('the dev:phone entry bundles with the virtual radio', async () => {
-  const sources = await listBundledSources('dev/phone', 'android');
+  const sources = await listBundledSources('dev/phone/index.js', 'android');
   assert.ok(sources.includes('/dev/radio/VirtualRadio.js'));
 });
