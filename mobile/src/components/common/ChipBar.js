@@ -28,10 +28,11 @@ export function ChipBar({ label, options, selectedId, onSelect }) {
     revealSelected(false);
   }
 
-  function handleChipLayout(id, { x, width }) {
+  const selectOption = useStableCallback(onSelect);
+  const handleChipLayout = useStableCallback((id, { x, width }) => {
     chipEndsRef.current.set(id, x + width);
     if (id === selectedId) revealSelected(false);
-  }
+  });
 
   return (
     <ScrollView
@@ -44,19 +45,30 @@ export function ChipBar({ label, options, selectedId, onSelect }) {
       onLayout={handleBarLayout}
     >
       <Row role="tablist" aria-label={label}>
-        {options.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            role="tab"
-            label={name}
-            dotColor={color}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-            onLayout={({ nativeEvent }) => handleChipLayout(id, nativeEvent.layout)}
+        {options.map((option) => (
+          <BarChip
+            key={option.id}
+            option={option}
+            isSelected={option.id === selectedId}
+            onSelect={selectOption}
+            onMeasure={handleChipLayout}
           />
         ))}
       </Row>
     </ScrollView>
+  );
+}
+
+function BarChip({ option, isSelected, onSelect, onMeasure }) {
+  return (
+    <Chip
+      role="tab"
+      label={option.name}
+      dotColor={option.color}
+      isSelected={isSelected}
+      onPress={() => onSelect(option.id)}
+      onLayout={({ nativeEvent }) => onMeasure(option.id, nativeEvent.layout)}
+    />
   );
 }
 

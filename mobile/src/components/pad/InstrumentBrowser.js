@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCatalog, usePadInstrument } from '../../hooks/stores.js';
 import { createInstrumentSearch } from '../../utils/instrumentSearch.js';
@@ -60,9 +60,9 @@ export function InstrumentBrowser({ padId, onSearchFocusChange }) {
 
   const [group, setGroup] = useState(() => readGroup(loadedInstrument?.category ?? categories[0]));
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
-  const isSearching = deferredQuery !== '';
-  const listed = isSearching ? search(deferredQuery) : group.members;
+  const searchText = query.trim();
+  const isSearching = searchText !== '';
+  const listed = isSearching ? search(searchText) : group.members;
 
   function selectGroup(id) {
     setQuery('');
@@ -87,7 +87,7 @@ export function InstrumentBrowser({ padId, onSearchFocusChange }) {
       />
       <DenseList
         items={listed}
-        scrollKey={isSearching ? `search ${deferredQuery}` : group.id}
+        scrollKey={isSearching ? `search ${searchText}` : group.id}
         anchorIndex={isSearching ? 0 : listed.indexOf(loadedInstrument)}
         renderRow={(instrument) => <InstrumentRow padId={padId} instrument={instrument} />}
         ListEmptyComponent={<EmptyState {...(isSearching ? NO_MATCHES : group.empty)} />}
