@@ -13,7 +13,7 @@ const BYTECODE_FLAGS = process.platform === 'linux' && process.arch !== 'x64' ? 
  * Builds a production bundle with the command that Gradle and Xcode run, and resolves to the paths
  * of its source files. Every entry is built as part of `mobile`, so that they share Metro's cache.
  */
-async function listBundledSources(entryFile, platform, extraFlags = []) {
+async function listBundledSources(entryFile, platform) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lugtone-bundle-'));
   const flags = {
     '--platform': platform,
@@ -23,7 +23,7 @@ async function listBundledSources(entryFile, platform, extraFlags = []) {
     '--bundle-output': path.join(outputDirectory, 'bundle'),
     '--sourcemap-output': path.join(outputDirectory, 'bundle.map'),
   };
-  const args = [...Object.entries(flags).flat(), ...WORKER_FLAGS, ...extraFlags];
+  const args = [...Object.entries(flags).flat(), ...WORKER_FLAGS, ...BYTECODE_FLAGS];
   try {
     await runExpo(['export:embed', ...args], path.join(ROOT_DIRECTORY, 'mobile'));
     return JSON.parse(await readFile(flags['--sourcemap-output'], 'utf8')).sources;
@@ -34,7 +34,7 @@ async function listBundledSources(entryFile, platform, extraFlags = []) {
 
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} bundle has the Bluetooth adapter and no development code`, async () => {
-    const sources = await listBundledSources('mobile/index.js', platform, BYTECODE_FLAGS);
+    const sources = await listBundledSources('mobile/index.js', platform);
     assert.ok(sources.includes('/mobile/src/device/ble/BleRadio.js'));
     assert.deepEqual(
       sources.filter((source) => /^\/(dev|test|bench)\//.test(source)),
