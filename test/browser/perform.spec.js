@@ -76,13 +76,15 @@ test('after five quick taps on Next, everything belongs to the last song', async
 
 test('a reconnect in mid-song offers Load kit', async ({ app }) => {
   await app.openConnected();
+  await performNumberedSongs(app, 2);
+  await expectSongOnModule(app, 1);
   await app.radio.drop();
-  await performNumberedSongs(app, 1);
+  await app.tap('Next');
   await app.radio.restore();
 
   await app.tap('Load kit');
 
-  await expectSongOnModule(app, 1);
+  await expectSongOnModule(app, 2);
 });
 
 test('a kit that was reset after it was chosen loads with a notice', async ({ app }) => {

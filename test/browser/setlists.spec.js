@@ -108,6 +108,7 @@ test('acceptance 12: deleting a chart warns of its 2 songs, and both lose it', a
     { title: 'Charlie' },
   ]);
 
+  await app.tap('Library', 'tab');
   await tapMenuItems(app, 'Groove', 'Delete');
   await expect(app.getText(/2 songs will lose it/)).toBeVisible();
   await app.tap('Delete');
