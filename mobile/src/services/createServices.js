@@ -12,13 +12,14 @@ import { SoundService } from './kit/SoundService.js';
 import { ConnectionService } from './link/ConnectionService.js';
 import { DiscoveryService } from './link/DiscoveryService.js';
 import { ModuleLink } from './link/ModuleLink.js';
+import { ModuleClick } from './ModuleClick.js';
 import { NoticeService } from './NoticeService.js';
 import { PreferenceService } from './PreferenceService.js';
 import { createStageServices } from './stage/createStageServices.js';
 import { RecordStore } from './storage/RecordStore.js';
 import { ThrottledWriter } from './storage/ThrottledWriter.js';
 import { UserData } from './storage/UserData.js';
-import { createTrainingServices } from './training/createTrainingServices.js';
+import { TrainingService } from './training/TrainingService.js';
 
 /** Builds every service on the device parts that an entry point hands in. */
 export function createServices(device) {
@@ -30,6 +31,7 @@ export function createServices(device) {
   const preferences = new PreferenceService({ records, notices });
 
   const link = new ModuleLink({ radio, clock });
+  const moduleClick = new ModuleClick({ link, notices });
   const discovery = new DiscoveryService({ radio });
   const connection = new ConnectionService({ link, records, notices, clock });
 
@@ -69,6 +71,7 @@ export function createServices(device) {
     userData,
     preferences,
     link,
+    moduleClick,
     discovery,
     connection,
     catalog,
@@ -86,7 +89,7 @@ export function createServices(device) {
   return {
     ...core,
     ...createStageServices(core),
-    ...createTrainingServices(core),
+    training: new TrainingService(core),
     ...createFirmwareServices(core),
     ...createAccountServices(core),
   };

@@ -165,6 +165,73 @@ test('a click that was running when Perform was left offline stops on reconnect'
   assert.equal(getModuleState().isClickOn, false);
 });
 
+test('Load kit does not restart a click that played on through a drop', async () => {
+  await performSongs(SONGS);
+  await setInRange(false);
+  await setInRange(true);
+  await simulation.clock.waitFor(app.performSession.reloadSong());
+  assert.equal(packets.getSent('startClick').length, 1);
+});
+
+test('Load kit starts the click again after a power cut', async () => {
+  await performSongs(SONGS);
+  simulation.module.powerCycle();
+  await simulation.clock.advance(SETTLE_MS);
+  await simulation.clock.waitFor(app.performSession.reloadSong());
+  assert.deepEqual(getModuleState(), { slot: 1, isClickOn: true, tempoBpm: 101 });
+});
+
+test('a reconnect leaves the click of the current song if only its result was lost', async () => {
+  await performSongs(SONGS);
+  packets.holdIncoming('result', 'beat');
+  await moveBy(1);
+  await setInRange(false);
+  packets.holdIncoming();
+  await setInRange(true);
+  assert.deepEqual(getModuleState(), { slot: 2, isClickOn: true, tempoBpm: 102 });
+});
+
+test('a reconnect stops the click of an earlier song with the same tempo', async () => {
+  await performSongs([{ timeSig: '4/4' }, { timeSig: '7/8' }]);
+  await setInRange(false);
+  await moveBy(1);
+  await setInRange(true);
+  assert.equal(getModuleState().isClickOn, false);
+});
+
+test('a stop that timed out is repeated once the module is heard again', async () => {
+  await performSongs(SONGS);
+  simulation.radio.setFaults({ isSilent: true });
+  await simulation.clock.waitFor(app.performSession.toggleClick());
+  simulation.radio.setFaults({ isSilent: false });
+  await simulation.clock.advance(1000);
+  assert.equal(getModuleState().isClickOn, false);
+});
+
+test('an unconfirmed stop of an exercise does not stop the song on reconnect', async () => {
+  const setlist = await createSetlist(app, SONGS);
+  app.training.startExercise('tempoCheck', {});
+  await simulation.clock.advance(1000);
+  packets.holdIncoming('result');
+  app.training.stopExercise();
+  await simulation.clock.advance(100);
+  packets.holdIncoming();
+  app.performSession.start(setlist, 0);
+  await simulation.clock.advance(500);
+
+  await setInRange(false);
+  await setInRange(true);
+
+  assert.deepEqual(getModuleState(), { slot: 1, isClickOn: true, tempoBpm: 101 });
+});
+
+test('another kit chosen on the panel marks the song as not loaded', async () => {
+  await performSongs(SONGS);
+  simulation.module.selectKitOnPanel(40);
+  await simulation.clock.advance(1000);
+  assert.equal(getSession().loadStatus, 'notLoaded');
+});
+
 test('the position survives a restart', async () => {
   await performSongs(SONGS);
   await moveBy(1);

@@ -5,6 +5,8 @@ import { interceptPackets } from '../support/recorders.js';
 import { TrainingDriver } from './TrainingDriver.js';
 
 const SEEDS = [1, 2, 3, 4, 5];
+/** Long enough for a beat report at 90 BPM and a command in answer to it. */
+const NEXT_BEAT_MS = 800;
 
 async function playLateOnPoorLink(seed, faults) {
   const driver = await TrainingDriver.startConnected({ profileName: 'poor', seed });
@@ -118,7 +120,24 @@ test('a reconnect stops the click that a drop left sounding', async () => {
 
   simulation.radio.setInRange(true);
   await simulation.waitUntilOnline();
-  await clock.advance(100);
+  await clock.advance(NEXT_BEAT_MS);
+
+  assert.equal(module.click.isOn, false);
+});
+
+test('a reconnect stops the click if Stop timed out before the drop was reported', async () => {
+  const driver = await TrainingDriver.startConnected();
+  const { simulation, clock, module } = driver;
+  driver.startExercise();
+  await driver.advancePastCountdown(1000);
+  simulation.radio.setFaults({ isSilent: true });
+  driver.training.stopExercise();
+  await clock.advance(5000);
+
+  simulation.radio.connection.drop();
+  simulation.radio.setFaults({ isSilent: false });
+  await simulation.waitUntilOnline();
+  await clock.advance(NEXT_BEAT_MS);
 
   assert.equal(module.click.isOn, false);
 });
@@ -131,7 +150,7 @@ test('a reconnect leaves a click that no exercise started', async () => {
 
   simulation.radio.connection.drop();
   await simulation.waitUntilOnline();
-  await clock.advance(100);
+  await clock.advance(NEXT_BEAT_MS);
 
   assert.equal(module.click.isOn, true);
 });

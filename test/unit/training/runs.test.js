@@ -174,6 +174,16 @@ test('a failed save can be repeated', async () => {
   assert.equal((await driver.readStoredSessions()).length, 1);
 });
 
+test('a run whose save failed is stored with the next one', async () => {
+  driver.simulation.storage.error = new Error('Disk full');
+  await driver.completeExercise();
+  driver.simulation.storage.error = null;
+
+  await driver.completeExercise();
+
+  assert.equal((await driver.readStoredSessions()).length, 2);
+});
+
 test('the longest run, with four-character offsets, is stored in under 750 bytes', async () => {
   driver.playAlong({ offsetMs: -101 });
   const { id } = await driver.completeExercise('tempoCheck', { tempoBpm: 290, durationSec: 600 });

@@ -18,7 +18,7 @@ export class PerformSession {
   #services;
   #loadCount = 0;
 
-  /** `services` is `{ userData, preferences, notices, link, slots, songClick, trackPlayer }`. */
+  /** `services` are the core services, with `songClick` and `trackPlayer`. */
   constructor(services) {
     this.#services = services;
     services.link.store.subscribe(({ mode }) => {
@@ -26,6 +26,7 @@ export class PerformSession {
         this.store.setState({ loadStatus: 'interrupted' });
       }
     });
+    services.link.subscribe('state', () => this.#verifyActiveKit());
   }
 
   start(setlist, songIndex) {
@@ -42,18 +43,21 @@ export class PerformSession {
     this.#beginSong();
   }
 
-  /** Sends the song's kit, and the click as the screen shows it, and leaves the track playing. */
+  /** Sends the song's kit and the click as shown. A click or track that is playing goes on. */
   reloadSong() {
-    return this.#loadOnModule(this.#services.songClick.isOn);
+    const { moduleClick, songClick } = this.#services;
+    return this.#loadOnModule(moduleClick.isSounding ? null : this.#setClick(songClick.isOn));
   }
 
   toggleClick() {
-    return this.#setClick(!this.#services.songClick.isOn).catch(this.#showClickError);
+    const { moduleClick, songClick } = this.#services;
+    return this.#setClick(!songClick.isOn).catch(moduleClick.showFailure);
   }
 
   end() {
-    this.#services.trackPlayer.stop();
-    this.#setClick(false).catch(this.#showClickError);
+    const { moduleClick, trackPlayer } = this.#services;
+    trackPlayer.stop();
+    this.#setClick(false).catch(moduleClick.showFailure);
   }
 
   get #song() {
@@ -64,12 +68,21 @@ export class PerformSession {
   #beginSong() {
     const { trackPlayer, preferences } = this.#services;
     trackPlayer.stop();
-    this.#loadOnModule(this.#song.clickOn);
+    this.#loadOnModule(this.#setClick(this.#song.clickOn));
     const setlistId = this.store.getState().setlist.id;
     preferences.setPreference('stagePosition', { setlistId, songId: this.#song.id });
   }
 
-  async #loadOnModule(isClickOn) {
+  /** The kit can change on the module's panel, or by a load that seemed to fail. */
+  #verifyActiveKit() {
+    if (this.store.getState().loadStatus !== 'loaded') return;
+    const { kitSlot } = this.#song;
+    const { slot } = this.#services.buffer.store.getState();
+    if (kitSlot !== null && kitSlot !== slot) this.store.setState({ loadStatus: 'notLoaded' });
+  }
+
+  /** `clickCommand` is the promise of the click's start or stop, if one was sent. */
+  async #loadOnModule(clickCommand) {
     const { kitSlot } = this.#song;
     const loadNumber = ++this.#loadCount;
     const setStatus = (loadStatus) => {
@@ -78,10 +91,11 @@ export class PerformSession {
     setStatus('loading');
     try {
       await Promise.all([
-        this.#setClick(isClickOn),
+        clickCommand,
         kitSlot === null ? null : this.#services.slots.selectKit(kitSlot),
       ]);
       setStatus('loaded');
+      this.#verifyActiveKit();
     } catch (error) {
       setStatus('notLoaded');
       ignoreLinkError(error);
@@ -92,10 +106,4 @@ export class PerformSession {
     const { songClick } = this.#services;
     return isOn ? songClick.start(this.#song) : songClick.stop(this.#song);
   }
-
-  /** Offline there is no notice, because the screen already has a banner. */
-  #showClickError = (error) => {
-    const { link, notices } = this.#services;
-    if (link.isReady) notices.showError(error);
-  };
 }

@@ -15,7 +15,6 @@ export class ExerciseRun {
   #clock;
   #onTimeUp;
   #hits = [];
-  #runId = null;
   #lastReportedBeatIndex = 0;
   #timer = null;
   // Time 0 of the beat grid, on each of the two clocks.
@@ -30,17 +29,16 @@ export class ExerciseRun {
     this.#onTimeUp = onTimeUp;
   }
 
-  /** Starts the count-in, once the module has confirmed the click as `runId`. */
-  followClick(runId) {
-    this.#runId = runId;
+  /** Starts the count-in, once the module has confirmed the click. */
+  beginCountIn() {
     this.#syncPhoneClock(this.plan.beats[0]);
     this.#updateProgress();
   }
 
-  /** Any one report fixes the whole grid, so those that precede `followClick` can be skipped. */
-  handleBeat({ runId, beatIndex, atMs }) {
+  /** Any one report fixes the whole grid, so lost ones do not matter. */
+  handleBeat({ beatIndex, atMs }) {
     const beat = this.plan.beats[beatIndex];
-    if (runId !== this.#runId || !beat) return;
+    if (!beat) return;
     this.#moduleOriginMs = atMs - beat.timeMs;
     this.#lastReportedBeatIndex = Math.max(this.#lastReportedBeatIndex, beatIndex);
     this.#syncPhoneClock(beat);

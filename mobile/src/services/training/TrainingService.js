@@ -8,7 +8,6 @@ import {
 } from '../../utils/exercisePlan.js';
 import { createLinkError } from '../link/linkErrors.js';
 import { ExerciseRun } from './ExerciseRun.js';
-import { TrainingClick } from './TrainingClick.js';
 
 /** How long a completed run waits for hits that are late or still in flight. */
 const LATE_HIT_TIMEOUT_MS = 500;
@@ -26,23 +25,23 @@ export class TrainingService {
   }));
 
   #link;
+  #moduleClick;
   #userData;
   #preferences;
   #notices;
   #clock;
   #createId;
-  #click;
   #lateHitTimer = null;
+  #unsavedSessions = new Set();
 
-  constructor({ link, userData, preferences, notices, clock, createId }) {
+  constructor({ device, link, moduleClick, userData, preferences, notices }) {
     this.#link = link;
+    this.#moduleClick = moduleClick;
     this.#userData = userData;
     this.#preferences = preferences;
     this.#notices = notices;
-    this.#clock = clock;
-    this.#createId = createId;
-    this.#click = new TrainingClick({ link, notices });
-    link.subscribe('beat', (beat) => this.#run?.handleBeat(beat));
+    this.#clock = device.clock;
+    this.#createId = device.createId;
     link.subscribe('hit', (hit) => this.#run?.handleHit(hit));
     link.store.subscribe(() => {
       if (!link.isReady) this.stopExercise();
@@ -71,7 +70,7 @@ export class TrainingService {
     const run = new ExerciseRun({
       plan: createExercisePlan(exerciseId, settings),
       clock: this.#clock,
-      onTimeUp: () => this.#completeExercise(),
+      onTimeUp: () => this.#completeExercise(run),
     });
     this.store.setState({ run, result: null, startError: null });
     this.#startClick(run);
@@ -82,7 +81,7 @@ export class TrainingService {
     const run = this.#run;
     if (!run) return;
     this.#clock.clearTimeout(this.#lateHitTimer);
-    this.#click.stop();
+    this.#stopClick(run);
     const isLinkLost = !this.#link.isReady;
     const session = {
       id: this.#createId(),
@@ -97,11 +96,15 @@ export class TrainingService {
     if (saveStatus === 'saving') this.saveResult();
   }
 
-  /** Stores the current result. It can be called again after a failure. */
+  /** Stores the current result, with any earlier one whose write failed. */
   async saveResult() {
     const { session } = this.store.getState().result;
+    const sessions = [...this.#unsavedSessions.add(session)];
     try {
-      await this.#userData.runTransaction(['sessions'], ({ save }) => save('sessions', session));
+      await this.#userData.runTransaction(['sessions'], ({ save }) => {
+        for (const record of sessions) save('sessions', record);
+      });
+      for (const record of sessions) this.#unsavedSessions.delete(record);
       this.#setSaveStatus(session, 'saved');
     } catch (error) {
       this.#setSaveStatus(session, 'failed');
@@ -111,18 +114,24 @@ export class TrainingService {
 
   async #startClick(run) {
     try {
-      const runId = await this.#click.start(run.plan.click);
-      if (run === this.#run) run.followClick(runId);
+      await this.#moduleClick.start(run.plan.click, (beat) => run.handleBeat(beat));
+      if (run === this.#run) run.beginCountIn();
     } catch (startError) {
       if (run !== this.#run) return;
       // The click is sounding if only the module's answer was lost.
-      this.#click.stop();
+      this.#stopClick(run);
       this.store.setState({ run: null, startError });
     }
   }
 
-  #completeExercise() {
-    this.#click.stop();
+  /** Also returns the module to the starting tempo. */
+  #stopClick({ plan }) {
+    if (!this.#moduleClick.isRequested) return;
+    this.#moduleClick.stop(plan.click.tempoBpm).catch(this.#moduleClick.showFailure);
+  }
+
+  #completeExercise(run) {
+    this.#stopClick(run);
     this.#lateHitTimer = this.#clock.setTimeout(() => this.stopExercise(), LATE_HIT_TIMEOUT_MS);
   }
 
