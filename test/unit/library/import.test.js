@@ -152,3 +152,8 @@ test('a picker failure ends the import with a message', async () => {
   assert.equal(isImporting, false);
   assert.match(errors[0].userMessage, /could not be copied/);
 });
+
+test('an unsupported file gets its message even if its copy cannot be deleted', async () => {
+  mock.method(app.device.files, 'removePickedFile', () => Promise.reject(new Error('EACCES')));
+  await assert.rejects(importFile('Lyrics.docx', 'PK'), { code: 'unsupportedType' });
+});

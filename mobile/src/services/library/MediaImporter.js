@@ -53,7 +53,7 @@ export class MediaImporter {
     const { files, createId, clock } = this.#device;
     const { title, extension } = parseFileName(name);
     if (!Object.hasOwn(MEDIA_KIND_BY_EXTENSION, extension)) {
-      await files.removePickedFile(uri);
+      await Promise.allSettled([files.removePickedFile(uri)]);
       throw createImportError('unsupportedType', name);
     }
 
