@@ -1,7 +1,6 @@
 import semver from 'semver';
 import * as v from 'valibot';
-
-const MAX_NOTES_LENGTH = 10_000;
+import { MAX_RELEASE_NOTES_LENGTH } from './schemas.js';
 
 export const ModelSchema = v.pipe(
   v.string(),
@@ -21,5 +20,5 @@ export const NotesSchema = v.pipe(
   v.string(),
   v.regex(/^[^\0\ufffd]*$/, 'Expected UTF-8 text'),
   v.transform((text) => text.replace(/\r\n?/g, '\n').trim()),
-  v.maxLength(MAX_NOTES_LENGTH),
+  v.maxLength(MAX_RELEASE_NOTES_LENGTH),
 );

@@ -1,4 +1,4 @@
-// docs/backend.md lists these. The limits of single records are in schemas.js.
+// docs/backend.md lists these. The limits that the app needs too are in schemas.js.
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const MINUTE_MS = 60_000;
@@ -8,7 +8,6 @@ export const RECORD_QUOTA_BYTES = 10 * MEGABYTE;
 export const FILE_QUOTA_BYTES = 2048 * MEGABYTE;
 export const MAX_FILES_PER_ACCOUNT = 10_000;
 
-export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
 export const TOKEN_LIFETIME_DAYS = 180;
 export const EVENT_RETENTION_DAYS = 90;

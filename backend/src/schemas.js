@@ -3,6 +3,10 @@ import * as v from 'valibot';
 
 export const MAX_FILE_BYTES = 200 * 1024 * 1024;
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+/** The link protocol addresses a firmware image and its 32-byte hash with a 24-bit offset. */
+export const MAX_IMAGE_BYTES = 2 ** 24 - 1 - 32;
+export const MAX_RELEASE_NOTES_LENGTH = 10_000;
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 

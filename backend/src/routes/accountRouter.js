@@ -1,12 +1,12 @@
 import { Router } from 'express';
 import * as v from 'valibot';
-import { CODE_LIFETIME_MINUTES, MAX_SMALL_BODY_BYTES, RATE_LIMITS } from '../limits.js';
+import { MAX_SMALL_BODY_BYTES, RATE_LIMITS } from '../limits.js';
 import { limitRate } from '../middleware/limitRate.js';
 import { parseJsonBody } from '../middleware/parseJsonBody.js';
 import { requireAccount } from '../middleware/requireAccount.js';
 import { parseInput } from '../parseInput.js';
 import { RequestError } from '../RequestError.js';
-import { CodeSchema, EmailSchema } from '../schemas.js';
+import { CODE_LIFETIME_MINUTES, CodeSchema, EmailSchema } from '../schemas.js';
 
 const SignInSchema = v.object({ email: EmailSchema, code: v.optional(CodeSchema) });
 

@@ -1,9 +1,7 @@
 import semver from 'semver';
 import { runTransaction } from '../database.js';
 import { RequestError } from '../RequestError.js';
-
-// The link protocol addresses the image and its 32-byte hash with a 24-bit offset.
-const MAX_IMAGE_BYTES = 2 ** 24 - 1 - 32;
+import { MAX_IMAGE_BYTES } from '../schemas.js';
 
 const getImageKey = (sha256) => `firmware/${sha256}`;
 

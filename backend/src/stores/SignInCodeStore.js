@@ -1,7 +1,7 @@
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from '../limits.js';
-import { CODE_LENGTH } from '../schemas.js';
+import { MAX_CODE_ATTEMPTS } from '../limits.js';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../schemas.js';
 
 const SALT_BYTES = 16;
 const HASH_BYTES = 32;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_IMAGE_BYTES } from 'lugtone-mobile/src/services/link/FirmwareSender.js';
+import { MAX_IMAGE_BYTES } from 'lugtone-backend/src/schemas.js';
 import { FirmwareSimulation } from './FirmwareSimulation.js';
 
 const VERSION_CASES = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_IMAGE_BYTES } from 'lugtone-backend/src/schemas.js';
 import { SHA256_BYTES } from 'lugtone-mobile/src/constants/protocol.js';
-import { MAX_IMAGE_BYTES } from 'lugtone-mobile/src/services/link/FirmwareSender.js';
 import { encodeMessage } from 'lugtone-mobile/src/services/protocol/messages.js';
 import { interceptPackets } from '../support/recorders.js';
 import { assertSucceeded } from './assertions.js';

@@ -1,3 +1,4 @@
+import { CODE_LIFETIME_MINUTES } from 'lugtone-backend/src/schemas.js';
 import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -25,7 +26,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
     <>
       <SignInForm
         title="Check your email"
-        message={`We sent a code to ${email}. It works for 10 minutes.`}
+        message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
         label="Code"
         inputMode="numeric"
         autoComplete="one-time-code"
