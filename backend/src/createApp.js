@@ -12,7 +12,15 @@ import { createServiceRouter } from './routes/serviceRouter.js';
 import { createStores } from './stores/createStores.js';
 
 /** The API of docs/backend.md, on the parts that are handed in. */
-export function createApp({ pool, mailer, fileStore, logger, publicUrl, trustedProxyCount }) {
+export function createApp({
+  pool,
+  mailer,
+  fileStore,
+  logger,
+  privacyHtml,
+  publicUrl,
+  trustedProxyCount,
+}) {
   const stores = createStores({ pool, fileStore });
   const app = express();
   app.set('trust proxy', trustedProxyCount);
@@ -22,7 +30,7 @@ export function createApp({ pool, mailer, fileStore, logger, publicUrl, trustedP
   app.use('/firmware', createFirmwareRouter({ ...stores, publicUrl }));
   app.use('/backup', createBackupRouter(stores));
   app.use(createAccountRouter({ ...stores, mailer }));
-  app.use(createServiceRouter({ ...stores, pool }));
+  app.use(createServiceRouter({ ...stores, pool, privacyHtml }));
   app.use(rejectUnknownRoute, sendError);
   return app;
 }

@@ -1,6 +1,7 @@
 import { createApp } from './createApp.js';
 import { openDatabase } from './database.js';
 import { DiskFileStore } from './DiskFileStore.js';
+import { renderPrivacyPage } from './renderPrivacyPage.js';
 import { SmtpMailer } from './SmtpMailer.js';
 import { createStores } from './stores/createStores.js';
 
@@ -15,6 +16,7 @@ export async function openBackend(settings, logger) {
     fileStore,
     logger,
     mailer: new SmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    privacyHtml: await renderPrivacyPage(settings.MAIL_FROM),
     publicUrl: settings.PUBLIC_URL,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
   });

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { RATE_LIMITS } from 'lugtone-backend/src/limits.js';
+import { renderPrivacyPage } from 'lugtone-backend/src/renderPrivacyPage.js';
 import { assertRefusal } from './support/ApiClient.js';
 import { createEmail } from './support/mail.js';
 import { TestBackend } from './support/TestBackend.js';
 
 const backend = await TestBackend.start(({ env }) => {
   env.TRUSTED_PROXY_COUNT = '1';
+  env.MAIL_FROM = '"Drums & <Cymbals>" <help@drums.test>';
 });
 const { api } = backend;
 after(() => backend.stop());
@@ -49,6 +51,16 @@ test('the privacy page is served with security headers', async () => {
   const { body, headers } = await api.send('GET', '/privacy');
   assert.match(body, /<h1>Privacy in Lugtone/);
   assert.match(headers.get('Content-Security-Policy'), /default-src 'self'/);
+});
+
+test('the privacy page names the sender of MAIL_FROM, escaped', async () => {
+  const { body } = await api.send('GET', '/privacy');
+  assert.match(body, /Drums &#38; &#60;Cymbals&#62; runs this service/);
+  assert.match(body, /<a href="mailto:help@drums.test">help@drums.test</);
+});
+
+test('the privacy page names the domain of a MAIL_FROM that has no name', async () => {
+  assert.match(await renderPrivacyPage('help@drums.test'), / drums.test runs this service/);
 });
 
 test('an unknown route gets a JSON 404', async () => {

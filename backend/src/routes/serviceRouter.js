@@ -1,15 +1,13 @@
-import path from 'node:path';
 import { Router } from 'express';
 import { MAX_SMALL_BODY_BYTES, RATE_LIMITS } from '../limits.js';
 import { limitRate } from '../middleware/limitRate.js';
 import { parseJsonBody } from '../middleware/parseJsonBody.js';
 import { RequestError } from '../RequestError.js';
 
-const PUBLIC_DIRECTORY = path.resolve(import.meta.dirname, '../../public');
 const MAX_EVENT_DEPTH = 8;
 
 /** Diagnostics, the privacy page and the health check. None needs an account. */
-export function createServiceRouter({ pool, events }) {
+export function createServiceRouter({ pool, events, privacyHtml }) {
   const router = Router();
 
   router.post(
@@ -26,7 +24,7 @@ export function createServiceRouter({ pool, events }) {
   );
 
   router.get('/privacy', (_request, response) => {
-    response.sendFile('privacy.html', { root: PUBLIC_DIRECTORY });
+    response.type('html').send(privacyHtml);
   });
 
   router.get('/health', async (_request, response) => {

@@ -15,6 +15,10 @@
         font:
           16px/1.5 system-ui,
           sans-serif;
+        overflow-wrap: break-word;
+      }
+      a {
+        color: #b388ff;
       }
       h2 {
         margin: 32px 0 0;
@@ -62,6 +66,12 @@
       <p>
         Delete account, in Settings, erases your email address and your whole backup from the server
         at once. What is on your phone stays there.
+      </p>
+
+      <h2>Who we are</h2>
+      <p>
+        {{operatorName}} runs this service. For any question about your data, write to
+        <a href="mailto:{{operatorAddress}}">{{operatorAddress}}</a>.
       </p>
     </main>
   </body>
