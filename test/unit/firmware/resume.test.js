@@ -70,6 +70,18 @@ test('with no file and no internet the update fails, and Retry finishes it onlin
   assertSucceeded(simulation);
 });
 
+test('Retry finishes an interrupted update on a low battery', async () => {
+  const simulation = await startHalfInstalled();
+  simulation.radio.setFaults({ isSilent: true });
+  await simulation.waitForResult();
+  simulation.radio.setFaults({ isSilent: false });
+  simulation.phone.batteryPercent = 29;
+
+  await simulation.installUpdate();
+
+  assertSucceeded(simulation);
+});
+
 test('a module that stays away is a failure, and its return resumes the update', async () => {
   const simulation = await startHalfInstalled();
   simulation.radio.setInRange(false);

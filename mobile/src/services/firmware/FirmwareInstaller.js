@@ -49,13 +49,9 @@ export class FirmwareInstaller {
    * to go on; `confirmBattery` is used only if the battery level is unknown.
    */
   async installUpdate({ confirmBattery, resolveUnsavedEdits }) {
-    const batteryPercent = await this.#device.getBatteryPercent();
-    if (batteryPercent === null) {
-      if (!(await confirmBattery())) return;
-    } else if (batteryPercent < MIN_BATTERY_PERCENT) {
-      this.#refuseInstall(createFirmwareError('lowBattery', `Battery is at ${batteryPercent}%`));
-      return;
-    }
+    // A module in its boot loader is unusable until its update ends, so any charge will do.
+    const isResuming = this.#link.store.getState().mode === 'bootLoader';
+    if (!isResuming && !(await this.#checkBattery(confirmBattery))) return;
     if (!(await resolveUnsavedEdits())) return;
     if (this.#link.store.getState().mode === 'offline') {
       this.#refuseInstall(createLinkError('disconnected', 'installUpdate needs a connection'));
@@ -68,6 +64,15 @@ export class FirmwareInstaller {
     if (!this.isInstalling) this.store.setState(this.store.getInitialState());
   }
 
+  /** Resolves to whether the update may start. */
+  async #checkBattery(confirmBattery) {
+    const batteryPercent = await this.#device.getBatteryPercent();
+    if (batteryPercent === null) return confirmBattery();
+    if (batteryPercent >= MIN_BATTERY_PERCENT) return true;
+    this.#refuseInstall(createFirmwareError('lowBattery', `Battery is at ${batteryPercent}%`));
+    return false;
+  }
+
   #refuseInstall(error) {
     if (!this.isInstalling) this.store.setState({ phase: 'failed', error });
   }
@@ -75,7 +80,6 @@ export class FirmwareInstaller {
   #handleConnect() {
     const { phase, release } = this.store.getState();
     if (this.#link.store.getState().mode === 'bootLoader') {
-      // The battery is not checked: the module is unusable until its update ends.
       this.#runInstallation();
     } else if (phase === 'failed' && release && this.#transfer.isInstalled(release)) {
       this.#finishInstallation();
