@@ -26,13 +26,22 @@ export function createApp({
   app.set('trust proxy', trustedProxyCount);
   app.set('etag', false);
 
-  app.use(logRequests(logger), helmet(), forbidCaching, limitRate(RATE_LIMITS.requestsPerClient));
+  app.use(logRequests(logger), helmet(), forbidCaching, limitClientRate());
   app.use('/firmware', createFirmwareRouter({ ...stores, publicUrl }));
   app.use('/backup', createBackupRouter(stores));
   app.use(createAccountRouter({ ...stores, mailer }));
   app.use(createServiceRouter({ ...stores, pool, privacyHtml }));
   app.use(rejectUnknownRoute, sendError);
   return app;
+}
+
+function limitClientRate() {
+  const limitFileRequests = limitRate(RATE_LIMITS.fileRequestsPerClient);
+  const limitOtherRequests = limitRate(RATE_LIMITS.requestsPerClient);
+  return (request, response, next) => {
+    const isFileRequest = request.path.startsWith('/backup/files/');
+    return (isFileRequest ? limitFileRequests : limitOtherRequests)(request, response, next);
+  };
 }
 
 function forbidCaching(_request, response, next) {

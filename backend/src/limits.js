@@ -14,6 +14,8 @@ export const EVENT_RETENTION_DAYS = 90;
 
 export const RATE_LIMITS = {
   requestsPerClient: { limit: 3000, windowMs: MINUTE_MS },
+  // A restore that fails starts over, so it must never meet this limit.
+  fileRequestsPerClient: { limit: 3 * MAX_FILES_PER_ACCOUNT, windowMs: MINUTE_MS },
   signInsPerClient: { limit: 200, windowMs: 15 * MINUTE_MS },
   codesPerEmail: { limit: 5, windowMs: 15 * MINUTE_MS },
   backupsPerAccount: { limit: 120, windowMs: MINUTE_MS },
