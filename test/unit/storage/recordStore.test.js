@@ -21,6 +21,12 @@ test('a record is stored under its own key with a format version', async () => {
   assert.deepEqual([...storage.items], [[KEY, '{"formatVersion":1,"record":{"title":"夜"}}']]);
 });
 
+test('a collection of several batches is read whole', async () => {
+  const songs = Array.from({ length: 1201 }, (_, id) => ({ id }));
+  await records.writeMany(songs.map((record) => ({ address: { ...ADDRESS, ...record }, record })));
+  assert.deepEqual(await records.readAll('songs'), songs);
+});
+
 test('a failed read is an error, not an empty collection', async () => {
   storage.error = new Error('I/O');
   await assert.rejects(records.readAll('songs'), { code: 'storageRead' });

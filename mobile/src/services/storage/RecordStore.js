@@ -2,6 +2,8 @@ import { AppError } from '../../utils/AppError.js';
 
 const KEY_PREFIX = 'lugtone';
 const FORMAT_VERSION = 1;
+// On a phone, multiGet takes quadratic time in the number of keys that are requested at once.
+const READ_BATCH_SIZE = 500;
 
 const USER_MESSAGES = {
   storageRead: 'Lugtone could not read its data on this phone. Nothing was changed.',
@@ -31,9 +33,19 @@ export class RecordStore {
   }
 
   async readAll(collection) {
-    const prefix = toKey({ collection, id: '' });
+    return (await this.readCollections([collection]))[collection];
+  }
+
+  /** Resolves to each collection's records, by its name. The keys are listed only once. */
+  async readCollections(collections) {
     const keys = await wrapFailure('storageRead', () => this.#storage.getAllKeys());
-    return this.#readKeys(keys.filter((key) => key.startsWith(prefix)));
+    const recordsByCollection = {};
+    for (const collection of collections) {
+      const prefix = toKey({ collection, id: '' });
+      const collectionKeys = keys.filter((key) => key.startsWith(prefix));
+      recordsByCollection[collection] = await this.#readKeys(collectionKeys);
+    }
+    return recordsByCollection;
   }
 
   write(address, record) {
@@ -61,8 +73,11 @@ export class RecordStore {
   }
 
   async #readKeys(keys) {
-    if (keys.length === 0) return [];
-    const pairs = await wrapFailure('storageRead', () => this.#storage.multiGet(keys));
+    const pairs = [];
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const batch = keys.slice(index, index + READ_BATCH_SIZE);
+      pairs.push(...(await wrapFailure('storageRead', () => this.#storage.multiGet(batch))));
+    }
     return pairs
       .filter(([, text]) => text !== null)
       .map(([key, text]) => this.#parseRecord(key, text))

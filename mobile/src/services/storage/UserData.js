@@ -4,6 +4,7 @@ import { createTaskQueue } from '../../utils/async.js';
 export const COLLECTION_NAMES = ['setlists', 'songs', 'sessions', 'media'];
 
 const UNLOADED = { status: 'loading', byId: {}, tombstonesById: {} };
+const FAILED = { ...UNLOADED, status: 'failed' };
 
 /**
  * The records that the user creates, and that a backup holds. Each has an `id` and an ISO
@@ -61,15 +62,14 @@ export class UserData {
 
   async #loadMissing(collections) {
     const missing = collections.filter((name) => this.store.getState()[name].status !== 'ready');
-    await Promise.all(missing.map((name) => this.#loadCollection(name)));
-  }
-
-  async #loadCollection(name) {
+    if (missing.length === 0) return;
     try {
-      const records = await this.#records.readAll(name);
-      this.store.setState({ [name]: mergeRecords(UNLOADED, records) });
+      const recordsByCollection = await this.#records.readCollections(missing);
+      for (const name of missing) {
+        this.store.setState({ [name]: mergeRecords(UNLOADED, recordsByCollection[name]) });
+      }
     } catch (error) {
-      this.store.setState({ [name]: { ...UNLOADED, status: 'failed' } });
+      for (const name of missing) this.store.setState({ [name]: FAILED });
       throw error;
     }
   }
