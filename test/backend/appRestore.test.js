@@ -132,11 +132,13 @@ test('a file that the phone has lost is downloaded again', async () => {
   assert.equal(await phone.readFile(chart), 'chart');
 });
 
-test('a partial file from a killed restore is replaced', async () => {
-  const { tablet, chart } = await startWithBackup();
-  tablet.blobs.set(chart.localUri, new Blob(['ch']));
-  await tablet.runRestore();
-  assert.equal(await tablet.readFile(chart), 'chart');
+test('a partial file from a killed restore is replaced, with or without its record', async () => {
+  const { phone, tablet, chart } = await startWithBackup();
+  for (const device of [phone, tablet]) {
+    device.blobs.set(chart.localUri, new Blob(['ch']));
+    await device.runRestore();
+    assert.equal(await device.readFile(chart), 'chart');
+  }
 });
 
 test('an item deleted during the downloads does not return without its file', async (context) => {

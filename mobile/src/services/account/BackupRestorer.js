@@ -18,8 +18,10 @@ export class BackupRestorer {
    * nor the server has its file.
    */
   async restoreBackup(client, onProgress) {
-    const backup = await client.getBackup();
-    await this.#userData.loadCollections(COLLECTION_NAMES);
+    const [backup] = await Promise.all([
+      client.getBackup(),
+      this.#userData.loadCollections(COLLECTION_NAMES),
+    ]);
     const initialMedia = this.#userData.store.getState().media.byId;
     const items = await this.#listItemsWithoutFile(listRestorableRecords(backup, 'media'));
 
@@ -33,8 +35,10 @@ export class BackupRestorer {
       // An item that the user deleted during the downloads has lost its file.
       const isFileMissing = (id) =>
         skippedIds.has(id) || (id in initialMedia && !this.#userData.getRecord('media', id));
-      const media = backup.media.filter(({ id }) => !isFileMissing(id));
-      const mergedIds = await this.#mergeRecords({ ...backup, media });
+      const mergedIds = await this.#userData.runTransaction(COLLECTION_NAMES, ({ put }) => {
+        const media = backup.media.filter(({ id }) => !isFileMissing(id));
+        return this.#mergeRecords({ ...backup, media }, put);
+      });
       const restoredCount = new Set([...mergedIds, ...downloadedIds]).size;
       return { restoredCount, skippedFileCount: skippedIds.size };
     } catch (error) {
@@ -44,17 +48,15 @@ export class BackupRestorer {
   }
 
   async #listItemsWithoutFile(items) {
-    const itemsWithoutFile = [];
-    for (const item of items) {
-      if (!(await this.#hasLocalFile(item))) itemsWithoutFile.push(item);
-    }
-    return itemsWithoutFile;
+    const hasFile = await Promise.all(items.map((item) => this.#hasLocalFile(item)));
+    return items.filter((_item, index) => !hasFile[index]);
   }
 
   async #hasLocalFile({ id, localUri, cloudKey }) {
-    if ((await this.#files.getSize(localUri)) === null) return false;
-    if (this.#userData.getRecord('media', id)) return true;
-    // A file with no record was left by a restore that was killed, and may be partial.
+    const sizeBytes = await this.#files.getSize(localUri);
+    if (sizeBytes === null) return false;
+    if (sizeBytes === this.#userData.getRecord('media', id)?.sizeBytes) return true;
+    // Any other file was left by a restore that was killed, and may be partial.
     return (await this.#files.computeSha256(localUri)) === cloudKey;
   }
 
@@ -76,18 +78,16 @@ export class BackupRestorer {
   }
 
   /** Resolves to the ids written. The phone's tombstones are ignored, which undoes its deletions. */
-  #mergeRecords(backup) {
-    return this.#userData.runTransaction(COLLECTION_NAMES, ({ put }) => {
-      const mergedIds = [];
-      for (const collection of COLLECTION_NAMES) {
-        for (const record of listRestorableRecords(backup, collection)) {
-          const local = this.#userData.getRecord(collection, record.id);
-          if (local && !isNewer(record, local)) continue;
-          put(collection, record);
-          mergedIds.push(record.id);
-        }
+  #mergeRecords(backup, put) {
+    const mergedIds = [];
+    for (const collection of COLLECTION_NAMES) {
+      for (const record of listRestorableRecords(backup, collection)) {
+        const local = this.#userData.getRecord(collection, record.id);
+        if (local && !isNewer(record, local)) continue;
+        put(collection, record);
+        mergedIds.push(record.id);
       }
-      return mergedIds;
-    });
+    }
+    return mergedIds;
   }
 }
