@@ -53,6 +53,15 @@ const CountSchema = createIntegerSchema(0);
 const LevelSchema = createIntegerSchema(0, 127);
 const TempoSchema = createIntegerSchema(30, 300);
 const DurationSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+// Graph points are most of a backup's values, and a schema for each point is far slower.
+const GraphSchema = v.pipe(
+  v.custom(Array.isArray, 'Expected an array'),
+  v.maxLength(120),
+  v.everyItem(
+    (point) => point === null || Number.isSafeInteger(point),
+    'Expected integers or null',
+  ),
+);
 
 const SETLIST_FIELDS = {
   name: createTextSchema(1, 80),
@@ -86,7 +95,7 @@ const SESSION_FIELDS = {
   startedAt: TimestampSchema,
   misses: v.optional(CountSchema),
   beatCount: v.optional(CountSchema),
-  graph: v.optional(createListSchema(v.nullable(v.pipe(v.number(), v.safeInteger())), 120)),
+  graph: v.optional(GraphSchema),
   velocityBand: v.nullish(v.object({ min: LevelSchema, max: LevelSchema })),
 };
 
@@ -107,6 +116,12 @@ export const BackupSchema = v.object({
   songs: createCollectionSchema(SONG_FIELDS),
   sessions: createCollectionSchema(SESSION_FIELDS),
   media: createCollectionSchema(MEDIA_FIELDS),
+});
+
+/** The minimal response to an upload. A 1.0.0 server reports no missing files. */
+export const MediaStateSchema = v.object({
+  media: BackupSchema.entries.media,
+  missingFileHashes: v.optional(v.array(Sha256Schema), []),
 });
 
 /** The response to a correct sign-in code. */

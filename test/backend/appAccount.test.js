@@ -84,3 +84,23 @@ test('a phone whose token is refused is signed out and told so', async () => {
   await assert.rejects(phone.runBackup(), { userMessage: /Sign in again/ });
   assert.equal(phone.getAccount(), null);
 });
+
+test('a token that is refused during an upload signs the phone out', async (context) => {
+  const phone = await TestPhone.startSignedIn(backend);
+  const tablet = await phone.startSecondPhone();
+  await phone.addChart('chart');
+  phone.runBeforeTransfer(context, 'uploadFile', () => tablet.app.account.deleteAccount());
+  await assert.rejects(phone.runBackup(), { code: 'invalidToken' });
+  assert.equal(phone.getAccount(), null);
+});
+
+test('a second account on the same phone gets its own copy of each file', async () => {
+  const phone = await TestPhone.startSignedIn(backend);
+  await phone.addChart('chart');
+  await phone.runBackup();
+  await phone.app.account.signOut();
+  await phone.signIn(createEmail());
+  await phone.runBackup();
+  const client = new ApiClient(backend.api.url, readCredentials(phone));
+  assert.equal((await client.getFile('chart')).body, 'chart');
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { computeSha256 } from './support/records.js';
 import { TestBackend } from './support/TestBackend.js';
 import { TestPhone } from './support/TestPhone.js';
 
@@ -96,6 +97,22 @@ test('an item whose file is missing is skipped and reported', async () => {
     (await readRemoteMedia(phone)).map(({ id }) => id),
     [kept.id],
   );
+});
+
+test('a file is sent if the backup holds only its record', async () => {
+  const phone = await TestPhone.startSignedIn(backend);
+  const client = await backend.signIn(phone.getAccount().email);
+  const chart = await phone.addChart('chart');
+  await client.putBackup({ media: [{ ...chart, cloudKey: computeSha256('chart') }] });
+  await phone.runBackup();
+  assert.equal((await client.getFile('chart')).body, 'chart');
+});
+
+test('an item deleted during its upload neither fails the backup nor counts as missing', async (context) => {
+  const phone = await TestPhone.startSignedIn(backend);
+  const chart = await phone.addChart('chart');
+  phone.runBeforeTransfer(context, 'uploadFile', () => phone.app.library.deleteItem(chart));
+  assert.deepEqual(await phone.runBackup(), { skippedFileCount: 0 });
 });
 
 test('deleting a file makes room in a full backup at once', async () => {

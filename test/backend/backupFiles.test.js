@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { MAX_FILES_PER_ACCOUNT } from 'lugtone-backend/src/limits.js';
 import { MAX_FILE_BYTES } from 'lugtone-backend/src/schemas.js';
 import { assertRefusal } from './support/ApiClient.js';
 import { computeSha256, createMedia, createSong, createTombstone } from './support/records.js';
@@ -155,4 +156,23 @@ test('the cleanup removes a temporary file that a killed server left', async () 
   await utimes(stagingPath, 0, 0);
   await backend.restart();
   assert.deepEqual(await backend.listFiles('staging'), []);
+});
+
+test('file requests have a rate limit of their own, which a full account stays within', async () => {
+  // Starts a new window, so that the counts cannot be reset during the test.
+  await backend.restart();
+  const client = await backend.signIn();
+  const readRemainingCount = async (requestPath) =>
+    Number((await client.send('GET', requestPath)).headers.get('RateLimit-Remaining'));
+  const generalCount = await readRemainingCount('/health');
+  assert.ok((await readRemainingCount(`/backup/files/${SHA256}`)) > MAX_FILES_PER_ACCOUNT);
+  assert.equal(await readRemainingCount('/health'), generalCount - 1);
+});
+
+test('a minimal answer to an upload has only the media, and the hashes that have no file', async () => {
+  const [client, otherClient] = await Promise.all([backend.signIn(), backend.signIn()]);
+  await otherClient.putFile(CONTENT);
+  const backup = { songs: [createSong()], media: [media] };
+  const { body } = await client.sendJson('PUT', '/backup', backup, { Prefer: 'return=minimal' });
+  assert.deepEqual(body, { media: [media], missingFileHashes: [SHA256] });
 });

@@ -123,6 +123,13 @@ for (const [field, value] of INVALID_SONG_FIELDS) {
   });
 }
 
+for (const graph of ['flat', null, [1.5], ['1'], Array(121).fill(0)]) {
+  test(`a session with the graph ${JSON.stringify(graph).slice(0, 10)} is refused`, async () => {
+    const response = await emptyAccount.putBackup({ sessions: [createSession({ graph })] });
+    assertRefusal(response, 400, 'invalidRequest', /^sessions.0.graph: /);
+  });
+}
+
 test('a setlist of 201 songs is refused', async () => {
   const setlist = createSetlist({ songIds: Array.from({ length: 201 }, () => randomUUID()) });
   assertRefusal(

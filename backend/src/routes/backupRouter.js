@@ -29,7 +29,11 @@ export function createBackupRouter({ accounts, backupRecords, backupFiles }) {
     const { accountId } = response.locals;
     await backupRecords.mergeBackup(accountId, parseInput(UploadSchema, request.body));
     await backupFiles.removeUnusedFiles(accountId);
-    response.json(await backupRecords.readBackup(accountId));
+    if (request.get('Prefer') === 'return=minimal') {
+      response.json(await backupRecords.readMediaState(accountId));
+    } else {
+      response.json(await backupRecords.readBackup(accountId));
+    }
   });
 
   router.get('/files/:sha256', async (request, response) => {

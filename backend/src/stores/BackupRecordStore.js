@@ -23,6 +23,24 @@ export class BackupRecordStore {
     return backup;
   }
 
+  /** Resolves to the media records, and to those of their hashes that have no stored file. */
+  async readMediaState(accountId) {
+    const { rows } = await this.#pool.query(
+      `SELECT record, file_sha256 IS NOT NULL AND files.sha256 IS NULL AS is_file_missing
+       FROM backup_records records
+       LEFT JOIN backup_files files
+         ON files.account_id = records.account_id AND files.sha256 = file_sha256
+       WHERE records.account_id = $1 AND collection = 'media'`,
+      [accountId],
+    );
+    return {
+      media: rows.map(({ record }) => record),
+      missingFileHashes: rows
+        .filter((row) => row.is_file_missing)
+        .map((row) => row.record.cloudKey),
+    };
+  }
+
   /** Stores each record of `backup` unless the stored one is newer, all in one transaction. */
   mergeBackup(accountId, backup) {
     const entries = Object.entries(backup).flatMap(([collection, records]) =>
@@ -55,7 +73,8 @@ function upsertRecords(client, accountId, entries) {
      ORDER BY collection, id, updated_at DESC, position DESC
      ON CONFLICT (account_id, collection, id) DO UPDATE
      SET updated_at = excluded.updated_at, file_sha256 = excluded.file_sha256, record = excluded.record
-     WHERE excluded.updated_at >= backup_records.updated_at`,
+     WHERE excluded.updated_at >= backup_records.updated_at
+       AND excluded.record::text <> backup_records.record::text`,
     [
       accountId,
       entries.map(({ collection }) => collection),

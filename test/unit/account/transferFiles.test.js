@@ -32,3 +32,11 @@ test('a failure waits for the transfers in progress, and starts no more', async 
   await assert.rejects(clock.waitFor(transferring), /Connection lost/);
   assert.deepEqual(finishedIndexes, [1, 2, 3]);
 });
+
+test('progress is reported at most once for each percent and each file', async (context) => {
+  const onProgress = context.mock.fn();
+  await transferFiles([{ sizeBytes: 10_000 }], onProgress, async ({ sizeBytes }, onBytes) => {
+    for (let byteCount = 100; byteCount <= sizeBytes; byteCount++) onBytes(byteCount);
+  });
+  assert.equal(onProgress.mock.callCount(), 101);
+});

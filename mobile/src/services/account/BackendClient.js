@@ -1,14 +1,12 @@
-import { BackupSchema, CredentialsSchema } from 'lugtone-backend/src/schemas.js';
+import { BackupSchema, CredentialsSchema, MediaStateSchema } from 'lugtone-backend/src/schemas.js';
 import * as v from 'valibot';
-import { fetchJson } from '../http/fetchJson.js';
+import { fetchJson, parseJson } from '../http/fetchJson.js';
 import { runTransfer } from '../http/runTransfer.js';
 import { checkStatus, createAccountError, createNetworkError } from './accountErrors.js';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const BACKUP_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 60_000;
-
-const MergedMediaSchema = v.pick(BackupSchema, ['media']);
 
 const getFilePath = (sha256) => `/backup/files/${sha256}`;
 
@@ -49,10 +47,11 @@ export class BackendClient {
     return parseResponse(BackupSchema, body);
   }
 
-  /** Resolves to `{ media }`: the media records that the server holds after its merge. */
+  /** Resolves to the server's `{ media, missingFileHashes }` after its merge. */
   async putBackup(backup) {
-    const options = { body: backup, timeoutMs: BACKUP_TIMEOUT_MS };
-    return parseResponse(MergedMediaSchema, await this.#request('PUT', '/backup', options));
+    const headers = { Prefer: 'return=minimal' };
+    const options = { headers, body: backup, timeoutMs: BACKUP_TIMEOUT_MS };
+    return parseResponse(MediaStateSchema, await this.#request('PUT', '/backup', options));
   }
 
   async hasFile(sha256) {
@@ -63,11 +62,10 @@ export class BackendClient {
   }
 
   async uploadFile(sha256, name, onProgress) {
-    const { status } = await this.#transferFile(onProgress, (options) =>
+    const { status, body } = await this.#transferFile(onProgress, (options) =>
       this.#device.files.uploadFile(this.#getUrl(getFilePath(sha256)), name, options),
     );
-    if (status === 413) throw createAccountError('quotaExceeded', 'Upload returned status 413');
-    checkStatus({ status });
+    checkStatus({ status, body: parseJson(body) });
   }
 
   async downloadFile(sha256, name, onProgress) {
@@ -82,8 +80,8 @@ export class BackendClient {
     return response.body;
   }
 
-  async #fetch(method, path, { body, timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
-    const options = { method, headers: this.#headers, body, timeoutMs };
+  async #fetch(method, path, { headers, body, timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
+    const options = { method, headers: { ...this.#headers, ...headers }, body, timeoutMs };
     try {
       return await fetchJson(this.#device, this.#getUrl(path), options);
     } catch (error) {

@@ -8,7 +8,7 @@ export class BackupService {
   store = createStore(() => ({
     /** `backup`, `restore` or null. */
     operation: null,
-    /** `{ fileNumber, fileCount, fraction }` once the operation moves files. */
+    /** `{ finishedCount, fileCount, fraction }` once the operation moves files. */
     progress: null,
     /** How the last one ended: `{ operation, result }` or `{ operation, error }`. */
     outcome: null,

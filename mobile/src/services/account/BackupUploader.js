@@ -32,11 +32,14 @@ export class BackupUploader {
     });
     for (const { cloudKey } of remote.media) this.#knownHashes.add(cloudKey);
 
-    const { backedUpRecords, newItems } = partitionMedia(Object.values(media.byId), remote.media);
+    const { backedUpRecords, newItems } = partitionMedia(Object.values(media.byId), remote);
     await putMedia(client, backedUpRecords);
     const uploadedRecords = await this.#uploadItems(client, newItems, onProgress);
     await this.#saveCloudKeys([...backedUpRecords, ...uploadedRecords]);
-    return { skippedFileCount: newItems.length - uploadedRecords.length };
+
+    const uploadedIds = new Set(uploadedRecords.map(({ id }) => id));
+    const isSkipped = ({ id }) => !uploadedIds.has(id) && userData.getRecord('media', id);
+    return { skippedFileCount: newItems.filter(isSkipped).length };
   }
 
   async #uploadItems(client, items, onProgress) {
@@ -44,12 +47,18 @@ export class BackupUploader {
     const records = [];
     const unsentRecords = [];
     await transferFiles(items, onProgress, async (item, onBytes) => {
-      if ((await this.#files.getSize(item.localUri)) === null) return;
-      const sha256 = await this.#files.computeSha256(item.localUri);
-      if (!uploadsByHash.has(sha256)) {
-        uploadsByHash.set(sha256, this.#uploadFile(client, sha256, item.localUri, onBytes));
+      let sha256;
+      try {
+        sha256 = await this.#files.computeSha256(item.localUri);
+        if (!uploadsByHash.has(sha256)) {
+          uploadsByHash.set(sha256, this.#uploadFile(client, sha256, item.localUri, onBytes));
+        }
+        await uploadsByHash.get(sha256);
+      } catch (error) {
+        // The phone has lost the file, or the user has deleted the item during the backup.
+        if ((await this.#files.getSize(item.localUri)) === null) return;
+        throw error;
       }
-      await uploadsByHash.get(sha256);
 
       const record = toRemoteMedia(item, sha256);
       records.push(record);
@@ -88,8 +97,10 @@ function listWithTombstones({ byId, tombstonesById }) {
 }
 
 /** Splits `items` by whether the server has their files, and omits those that it would not take. */
-function partitionMedia(items, remoteRecords) {
-  const remoteById = new Map(remoteRecords.map((record) => [record.id, record]));
+function partitionMedia(items, { media, missingFileHashes }) {
+  const missingHashes = new Set(missingFileHashes);
+  const completeRecords = media.filter(({ cloudKey }) => !missingHashes.has(cloudKey));
+  const remoteById = new Map(completeRecords.map((record) => [record.id, record]));
   const backedUpRecords = [];
   const newItems = [];
   for (const item of items) {

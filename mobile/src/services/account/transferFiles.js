@@ -14,11 +14,15 @@ export async function transferFiles(items, onProgress, transferFile) {
   const errors = [];
   let movedBytes = 0;
   let finishedCount = 0;
+  let progress = null;
 
   function addMovedBytes(byteCount) {
     movedBytes += byteCount;
-    const fraction = Math.min(1, movedBytes / totalBytes);
-    onProgress({ finishedCount, fileCount: items.length, fraction });
+    // Whole percents, because every report renders.
+    const fraction = Math.min(100, Math.floor((100 * movedBytes) / totalBytes)) / 100;
+    if (progress?.fraction === fraction && progress.finishedCount === finishedCount) return;
+    progress = { finishedCount, fileCount: items.length, fraction };
+    onProgress(progress);
   }
 
   async function transferItem(item) {

@@ -20,7 +20,8 @@ export async function fetchJson({ fetch, clock }, url, { method, headers, body, 
   }
 }
 
-function parseJson(text) {
+/** Returns null if `text` is not JSON. */
+export function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch {
