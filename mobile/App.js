@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/common/CrashBoundary.js';
 import { FailureView } from './src/components/common/FailureView.js';
@@ -12,9 +11,11 @@ import { useStartup } from './src/hooks/useStartup.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { createServices } from './src/services/createServices.js';
 
+const servicesByDevice = new WeakMap();
+
 /** `device` holds every part that touches hardware or the system. See docs/architecture.md. */
 export function App({ device }) {
-  const [services] = useState(() => createServices(device));
+  const services = getServices(device);
   const { status, error, retry } = useStartup(services);
   useAppLifecycle(services);
 
@@ -39,6 +40,23 @@ export function App({ device }) {
       </ServicesContext>
     </SafeAreaProvider>
   );
+}
+
+/**
+ * Android remounts App in the same runtime when it recreates the activity. The services are built
+ * and loaded only once, because a second set would compete with the first for the module.
+ */
+function getServices(device) {
+  if (!servicesByDevice.has(device)) {
+    const services = createServices(device);
+    let isLoaded = false;
+    const loadStoredData = async () => {
+      if (!isLoaded) await services.loadStoredData();
+      isLoaded = true;
+    };
+    servicesByDevice.set(device, { ...services, loadStoredData });
+  }
+  return servicesByDevice.get(device);
 }
 
 const ROOT_STYLE = { backgroundColor: colors.background };

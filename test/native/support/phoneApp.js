@@ -16,6 +16,17 @@ export async function renderPhoneApp() {
   const device = createPhoneDevice();
   resetPhone(device.clock);
   await device.radio.requestPermission();
+  await mountApp(device);
+}
+
+/** Unmounts the app and mounts it on the same device parts, as Android does for a new activity. */
+export async function recreateActivity() {
+  const { device } = screen.UNSAFE_getByType(App).props;
+  screen.unmount();
+  await mountApp(device);
+}
+
+async function mountApp(device) {
   render(<App device={device} />);
   await advanceTime(100);
   await advanceTime(100);
