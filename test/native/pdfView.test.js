@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PdfView } from 'lugtone-mobile/src/device/PdfView.js';
-import { PixelRatio, Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { emitPdfMessage, getNativePdfView } from './support/nativePdf.js';
 
@@ -16,14 +15,21 @@ const props = {
 /** Shows `page` of a three-page document in a view 400 points wide. */
 function renderPage(page) {
   render(<PdfView {...props} page={page} />);
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400 } } });
+  setViewWidth(400);
   emitPdfMessage('loadComplete|3|595|842|[]');
 }
 
-function swipeForward() {
-  fireEvent(screen.root, 'touchStart', { nativeEvent: { pageX: 300, pageY: 0, touches: [{}] } });
-  fireEvent(screen.root, 'touchEnd', { nativeEvent: { pageX: 100, pageY: 0 } });
+function setViewWidth(width) {
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width } } });
 }
+
+function fireTouch({ startX, endX = startX, touches = [{}] }) {
+  const start = { pageX: startX, pageY: 0, locationX: startX, touches };
+  fireEvent(screen.root, 'touchStart', { nativeEvent: start });
+  fireEvent(screen.root, 'touchEnd', { nativeEvent: { pageX: endX, pageY: 0 } });
+}
+
+const swipeForward = () => fireTouch({ startX: 300, endX: 100 });
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -47,11 +53,32 @@ test('a page that the native pager turned is reported, and not set again', () =>
   expect(setPage).not.toHaveBeenCalled();
 });
 
-test('tap zones are measured in the unit of the platform', () => {
-  const unitsPerPoint = Platform.select({ android: PixelRatio.get(), ios: 1 });
+test('a tap on either side asks for a turn, and one in the middle does not', () => {
   renderPage(2);
-  for (const x of [150, 200, 250]) emitPdfMessage(`pageSingleTap|2|${x * unitsPerPoint}|10`);
+  for (const startX of [150, 200, 250]) fireTouch({ startX });
   expect(props.onTurn.mock.calls).toEqual([[-1], [1]]);
+});
+
+test('a finger that rests during a pinch asks for no turn', () => {
+  renderPage(2);
+  fireTouch({ startX: 300, touches: [{}, {}] });
+  expect(props.onTurn).not.toHaveBeenCalled();
+});
+
+test('a new width remounts the native view at the current page', () => {
+  renderPage(1);
+  screen.rerender(<PdfView {...props} page={3} />);
+  const portraitView = getNativePdfView();
+  setViewWidth(800);
+  expect(getNativePdfView() === portraitView).toBe(false);
+  expect(getNativePdfView()).toHaveProp('page', 3);
+});
+
+test('a layout of the same width keeps the native view', () => {
+  renderPage(1);
+  const initialView = getNativePdfView();
+  setViewWidth(400);
+  expect(getNativePdfView() === initialView).toBe(true);
 });
 
 test('a swipe past the last page asks for a turn', () => {
