@@ -4,6 +4,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 
 const NAME = 'media/groove.pdf';
 const FILE_URL = 'https://backend.invalid/file';
+const CONTENT_URI = 'content://com.example.documents/document/msf%3A42';
 const TRANSFER = { headers: { Authorization: 'Bearer token' }, onProgress: jest.fn() };
 
 function createPickedFile() {
@@ -29,6 +30,18 @@ test('a picked file can be removed without importing it', async () => {
   const pickedFile = createPickedFile();
   await fileStore.removePickedFile(pickedFile.uri);
   expect(pickedFile.exists).toBe(false);
+});
+
+test('an import streams a content URI into the document directory', async () => {
+  await fileStore.importFile(CONTENT_URI, NAME);
+  expect(ReactNativeBlobUtil.fs.cp).toHaveBeenCalledWith(CONTENT_URI, `/mock/document/${NAME}`);
+});
+
+test('the document behind a refused content URI is not deleted', async () => {
+  const document = new File(CONTENT_URI);
+  document.create({ intermediates: true });
+  await fileStore.removePickedFile(CONTENT_URI);
+  expect(document.exists).toBe(true);
 });
 
 test('readBytes starts at the offset and ends with the file', async () => {

@@ -7,11 +7,14 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
  */
 export const fileStore = {
   async importFile(sourceUri, name) {
-    await new File(sourceUri).move(prepareFile(name));
+    const file = prepareFile(name);
+    // `File.copy` writes an empty file if the content provider streams through a pipe.
+    if (isUserDocument(sourceUri)) await ReactNativeBlobUtil.fs.cp(sourceUri, toPath(file));
+    else await new File(sourceUri).move(file);
   },
 
   async removePickedFile(sourceUri) {
-    deleteIfPresent(new File(sourceUri));
+    if (!isUserDocument(sourceUri)) deleteIfPresent(new File(sourceUri));
   },
 
   async getSize(name) {
@@ -33,10 +36,9 @@ export const fileStore = {
     }
   },
 
-  /** Streams the file through native code. blob-util takes a path, not a URI. */
+  /** Streams the file through native code. */
   async computeSha256(name) {
-    const path = decodeURIComponent(getFile(name).uri.replace(/^file:\/\//, ''));
-    return ReactNativeBlobUtil.fs.hash(path, 'sha256');
+    return ReactNativeBlobUtil.fs.hash(toPath(getFile(name)), 'sha256');
   },
 
   async removeFile(name) {
@@ -70,6 +72,16 @@ export const fileStore = {
     return { status, body };
   },
 };
+
+/** Android's picker returns the user's own document, and that of iOS a copy in the app's cache. */
+function isUserDocument(sourceUri) {
+  return sourceUri.startsWith('content:');
+}
+
+/** blob-util takes a path, not a file URI. */
+function toPath(file) {
+  return decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
+}
 
 function getFile(name) {
   return new File(Paths.document, name);

@@ -1,3 +1,3 @@
 jest.mock('react-native-blob-util', () => ({
-  fs: { hash: jest.fn(), unlink: jest.fn(), dirs: { CacheDir: '/mock/cache' } },
+  fs: { cp: jest.fn(), hash: jest.fn(), unlink: jest.fn(), dirs: { CacheDir: '/mock/cache' } },
 }));
