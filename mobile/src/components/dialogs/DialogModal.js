@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { KeyboardAvoidingView, Platform, TextInput } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme.js';
@@ -19,6 +19,7 @@ export function DialogModal({ label, isOpen, onDismiss, children }) {
       isVisible={isOpen}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
+      onModalShow={refocusInput}
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={FADE_MS}
@@ -43,6 +44,14 @@ export function DialogModal({ label, isOpen, onDismiss, children }) {
       </KeyboardAvoidingView>
     </ReactNativeModal>
   );
+}
+
+/** Android ignores the keyboard request of `autoFocus`, made before the modal's window has focus. */
+function refocusInput() {
+  if (Platform.OS !== 'android') return;
+  const input = TextInput.State.currentlyFocusedInput();
+  input?.blur();
+  input?.focus();
 }
 
 const CENTERED_STYLE = { flex: 1, justifyContent: 'center' };
