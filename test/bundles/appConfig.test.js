@@ -8,7 +8,7 @@ const config = JSON.parse(
   await runExpo(['config', '--type', 'introspect', '--json'], projectDirectory),
 );
 const { manifest } = config._internal.modResults.android.manifest;
-const { infoPlist } = config._internal.modResults.ios;
+const { entitlements, infoPlist } = config._internal.modResults.ios;
 
 const androidPermissions = manifest['uses-permission']
   .map((element) => element.$)
@@ -39,6 +39,20 @@ test('the Android scan is declared as never used for location', () => {
   assert.equal(scan['android:usesPermissionFlags'], 'neverForLocation');
 });
 
+test('location is declared only for Android 11 and older, whose scan needs it', () => {
+  assert.deepEqual(
+    manifest['uses-permission-sdk-23'].map((element) => element.$),
+    ['COARSE', 'FINE'].map((accuracy) => ({
+      'android:name': `android.permission.ACCESS_${accuracy}_LOCATION`,
+      'android:maxSdkVersion': '30',
+    })),
+  );
+});
+
+test('the iOS app needs no entitlement', () => {
+  assert.deepEqual(entitlements, {});
+});
+
 test('iOS explains Bluetooth, and asks for no microphone', () => {
   assert.match(infoPlist.NSBluetoothAlwaysUsageDescription, /drum module/);
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
@@ -46,6 +60,13 @@ test('iOS explains Bluetooth, and asks for no microphone', () => {
 
 test('stored data is included in iOS device backups', () => {
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+});
+
+test('stored data is included in Android backups and device transfers', () => {
+  const attributes = manifest.application[0].$;
+  assert.equal(attributes['android:allowBackup'], 'true');
+  assert.equal(attributes['android:fullBackupContent'], undefined);
+  assert.equal(attributes['android:dataExtractionRules'], undefined);
 });
 
 test('AsyncStorage on Android may grow to 64 MB', () => {
