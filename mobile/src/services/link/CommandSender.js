@@ -1,66 +1,48 @@
 import { RESULT } from '../../constants/protocol.js';
 import { createLinkError } from './linkErrors.js';
+import { RequestTable } from './RequestTable.js';
 import { ACK_TIMEOUT_MS, MAX_ATTEMPTS } from './retryPolicy.js';
 
 /** Sends commands, retries them, and matches each to its result. */
 export class CommandSender {
-  #clock;
   #writer;
-  #requests = new Map();
-  #lastRequestId = 0;
-  #closeError = null;
+  #requests;
 
   constructor({ clock, writer }) {
-    this.#clock = clock;
     this.#writer = writer;
+    this.#requests = new RequestTable({ clock, idCount: 0x10000 });
   }
 
   /** Resolves to the `result` message. Rejects on a timeout, a refusal or a disconnect. */
   send(command, maxAttempts = MAX_ATTEMPTS) {
-    if (this.#closeError) return Promise.reject(this.#closeError);
-    this.#lastRequestId = (this.#lastRequestId + 1) & 0xffff;
-    const message = { ...command, requestId: this.#lastRequestId };
-    return new Promise((resolve, reject) => {
-      const request = { message, resolve, reject, attemptsLeft: maxAttempts, timer: null };
-      this.#requests.set(message.requestId, request);
-      this.#sendAttempt(request);
-    });
+    const fields = { command, attemptsLeft: maxAttempts };
+    return this.#requests.open(fields, (request) => this.#sendAttempt(request));
   }
 
   handleResult(result) {
     const request = this.#requests.get(result.requestId);
     if (!request) return;
-    this.#removeRequest(request);
     if (result.resultCode === RESULT.ok) {
-      request.resolve(result);
+      this.#requests.resolve(request, result);
       return;
     }
     const code = Object.keys(RESULT).find((key) => RESULT[key] === result.resultCode) ?? 'refused';
-    const message = `${request.message.type} failed with result code ${result.resultCode}`;
-    request.reject(createLinkError(code, message));
+    const message = `${request.command.type} failed with result code ${result.resultCode}`;
+    this.#requests.reject(request, createLinkError(code, message));
   }
 
   close(error) {
-    this.#closeError = error;
-    for (const request of [...this.#requests.values()]) {
-      this.#removeRequest(request);
-      request.reject(error);
-    }
+    this.#requests.close(error);
   }
 
   #sendAttempt(request) {
+    const { command, id } = request;
     if (request.attemptsLeft === 0) {
-      this.#removeRequest(request);
-      request.reject(createLinkError('timeout', `No result for ${request.message.type}`));
+      this.#requests.reject(request, createLinkError('timeout', `No result for ${command.type}`));
       return;
     }
     request.attemptsLeft -= 1;
-    request.timer = this.#clock.setTimeout(() => this.#sendAttempt(request), ACK_TIMEOUT_MS);
-    this.#writer.enqueue(request.message);
-  }
-
-  #removeRequest(request) {
-    this.#clock.clearTimeout(request.timer);
-    this.#requests.delete(request.message.requestId);
+    this.#requests.restartTimer(request, () => this.#sendAttempt(request), ACK_TIMEOUT_MS);
+    this.#writer.enqueue({ ...command, requestId: id });
   }
 }

@@ -1,6 +1,7 @@
 import { MalformedDataError } from '../protocol/bytes.js';
 import { ChunkAssembler } from './ChunkAssembler.js';
 import { createLinkError } from './linkErrors.js';
+import { RequestTable } from './RequestTable.js';
 import { MAX_ATTEMPTS } from './retryPolicy.js';
 
 const IDLE_TIMEOUT_MS = 400;
@@ -10,15 +11,12 @@ const MAX_GAPS_PER_REQUEST = 4;
 
 /** Reads resources in chunks, and requests again whatever does not arrive. */
 export class ResourceReader {
-  #clock;
   #writer;
-  #transfers = new Map();
-  #lastTransferId = 0;
-  #closeError = null;
+  #transfers;
 
   constructor({ clock, writer }) {
-    this.#clock = clock;
     this.#writer = writer;
+    this.#transfers = new RequestTable({ clock, idCount: 0x100 });
   }
 
   /** Resolves to `decode(body)`. Callers read each resource one transfer at a time. */
@@ -35,52 +33,31 @@ export class ResourceReader {
     if (!transfer?.assembler.addChunk(offset, data)) return;
 
     // The module serves one transfer at a time, so progress on one means the rest are queued.
-    for (const openTransfer of this.#transfers.values()) {
+    for (const openTransfer of this.#transfers.getAll()) {
       openTransfer.idleTimeoutCount = 0;
       this.#restartIdleTimer(openTransfer);
     }
 
     const { assembler } = transfer;
     if (assembler.isComplete) {
-      this.#removeTransfer(transfer);
-      transfer.resolve(assembler.assembleBody());
+      this.#transfers.resolve(transfer, assembler.assembleBody());
     } else if (offset + data.length === Math.min(transfer.requestedEnd, assembler.streamBytes)) {
       this.#requestGaps(transfer);
     }
   }
 
   close(error) {
-    this.#closeError = error;
-    for (const transfer of [...this.#transfers.values()]) {
-      this.#removeTransfer(transfer);
-      transfer.reject(error);
-    }
+    this.#transfers.close(error);
   }
 
   #startTransfer(resource) {
-    if (this.#closeError) return Promise.reject(this.#closeError);
-    do {
-      this.#lastTransferId = (this.#lastTransferId + 1) & 0xff;
-    } while (this.#transfers.has(this.#lastTransferId));
-
-    return new Promise((resolve, reject) => {
-      const transfer = {
-        transferId: this.#lastTransferId,
-        resource,
-        assembler: new ChunkAssembler(),
-        requestedEnd: 0,
-        idleTimer: null,
-        idleTimeoutCount: 0,
-        resolve,
-        reject,
-      };
-      this.#transfers.set(transfer.transferId, transfer);
-      this.#requestGaps(transfer);
-    });
+    const assembler = new ChunkAssembler();
+    const fields = { resource, assembler, requestedEnd: 0, idleTimeoutCount: 0 };
+    return this.#transfers.open(fields, (transfer) => this.#requestGaps(transfer));
   }
 
   #requestGaps(transfer) {
-    const { transferId, resource, assembler } = transfer;
+    const { id: transferId, resource, assembler } = transfer;
     for (const gap of assembler.findGaps().slice(0, MAX_GAPS_PER_REQUEST)) {
       transfer.requestedEnd = gap.offset + gap.length;
       this.#writer.enqueue({ type: 'read', transferId, resource, ...gap });
@@ -89,8 +66,7 @@ export class ResourceReader {
   }
 
   #restartIdleTimer(transfer) {
-    this.#clock.clearTimeout(transfer.idleTimer);
-    transfer.idleTimer = this.#clock.setTimeout(() => this.#handleIdle(transfer), IDLE_TIMEOUT_MS);
+    this.#transfers.restartTimer(transfer, () => this.#handleIdle(transfer), IDLE_TIMEOUT_MS);
   }
 
   #handleIdle(transfer) {
@@ -99,13 +75,8 @@ export class ResourceReader {
       this.#requestGaps(transfer);
       return;
     }
-    this.#removeTransfer(transfer);
-    transfer.reject(createLinkError('timeout', `Read of resource ${transfer.resource} timed out`));
-  }
-
-  #removeTransfer(transfer) {
-    this.#clock.clearTimeout(transfer.idleTimer);
-    this.#transfers.delete(transfer.transferId);
+    const error = createLinkError('timeout', `Read of resource ${transfer.resource} timed out`);
+    this.#transfers.reject(transfer, error);
   }
 }
 
