@@ -68,6 +68,18 @@ test('a gesture is one undo step', () => {
   assert.deepEqual(simulation.getKit().edits, { 'snare.tune': 1 });
 });
 
+test('a gesture that ends where it began keeps the redo steps', () => {
+  editor.setValue('snare.decay', 10);
+  editor.undo();
+  const endGesture = editor.beginGesture();
+  for (const tune of [2, 0]) editor.setValue('snare.tune', tune);
+  endGesture();
+
+  editor.redo();
+
+  assert.deepEqual(simulation.getKit().edits, { 'snare.decay': 10 });
+});
+
 test('a gesture that ends where it began leaves no undo step', () => {
   const endGesture = editor.beginGesture();
   for (const tune of [2, 0]) editor.setValue('snare.tune', tune);

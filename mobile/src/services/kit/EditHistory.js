@@ -6,22 +6,20 @@ const MAX_STEPS = 200;
 export class EditHistory {
   store = createStore(() => ({ undoSteps: [], redoSteps: [] }));
 
-  #isLastStepOpen = false;
+  #openStep = null;
 
-  /** With `keepOpen`, later steps merge into this one until `closeStep`. */
-  recordStep(step, keepOpen) {
-    const undoSteps = [...this.store.getState().undoSteps];
-    const merged = this.#isLastStepOpen ? mergeSteps(undoSteps.pop(), step) : step;
-    const hasEffect = Object.keys(merged.after).some(
-      (id) => merged.after[id] !== merged.before[id],
-    );
-    if (hasEffect) undoSteps.push(merged);
-    this.#isLastStepOpen = keepOpen && hasEffect;
-    this.store.setState({ undoSteps: undoSteps.slice(-MAX_STEPS), redoSteps: [] });
+  /** Steps merge into one until `closeStep`. */
+  recordStep(step) {
+    this.#openStep = this.#openStep ? mergeSteps(this.#openStep, step) : step;
   }
 
+  /** Puts the open step on the undo stack, unless it ended on the values that it began with. */
   closeStep() {
-    this.#isLastStepOpen = false;
+    const step = this.#openStep;
+    this.#openStep = null;
+    if (!step || !hasEffect(step)) return;
+    const undoSteps = [...this.store.getState().undoSteps, step].slice(-MAX_STEPS);
+    this.store.setState({ undoSteps, redoSteps: [] });
   }
 
   takeUndoStep() {
@@ -33,15 +31,15 @@ export class EditHistory {
   }
 
   clear() {
-    this.closeStep();
+    this.#openStep = null;
     this.store.setState({ undoSteps: [], redoSteps: [] });
   }
 
   #moveLastStep(sourceKey, targetKey) {
+    this.closeStep();
     const stacks = this.store.getState();
     const step = stacks[sourceKey].at(-1);
     if (!step) return null;
-    this.closeStep();
     this.store.setState({
       [sourceKey]: stacks[sourceKey].slice(0, -1),
       [targetKey]: [...stacks[targetKey], step],
@@ -56,4 +54,8 @@ function mergeSteps(earlier, later) {
     before: { ...later.before, ...earlier.before },
     after: { ...earlier.after, ...later.after },
   };
+}
+
+function hasEffect({ before, after }) {
+  return Object.keys(after).some((id) => after[id] !== before[id]);
 }

@@ -35,7 +35,8 @@ export class KitEditor {
     const after = this.#sendChanges(changes);
     if (countValues(after) === 0) return false;
     const before = pickValues(values, Object.keys(after));
-    this.history.recordStep({ label, before, after }, this.#gestureCount > 0);
+    this.history.recordStep({ label, before, after });
+    if (this.#gestureCount === 0) this.history.closeStep();
     return true;
   }
 
