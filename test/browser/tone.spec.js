@@ -60,6 +60,13 @@ test.describe('on the snare’s EQ', () => {
     await expect.poll(() => app.module.kit()).toMatchObject({ dirty: false });
   });
 
+  test('a handle follows a typed value', async ({ app, page }) => {
+    const handle = page.getByTestId('eq-handle-low');
+    const { y: flatY } = await handle.boundingBox();
+    await app.typeValue('Low gain', '10');
+    await expect.poll(async () => (await handle.boundingBox()).y).toBeCloseTo(flatY - 44);
+  });
+
   test('a starting point sets all four bands', async ({ app }) => {
     await app.tap('Starting points for EQ');
     await app.tap(/^Crack/);

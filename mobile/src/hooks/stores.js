@@ -17,9 +17,6 @@ export function useKit(selector) {
   return useStore(useContext(KitStoreContext) ?? buffer.store, selector);
 }
 
-/** For a handle that follows a finger. `useKit` refreshes less often during a drag. */
-export const useLiveKit = (selector) => useStore(useServices().buffer.store, selector);
-
 export const useParameterValue = (parameterId) => useKit((kit) => kit.values[parameterId]);
 
 export function usePreference(name) {

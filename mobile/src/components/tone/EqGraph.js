@@ -14,6 +14,7 @@ export function EqGraph({ groupId, selectedBandId, onDragBegin }) {
   return (
     <GestureHandlerRootView
       aria-hidden
+      importantForAccessibility="no-hide-descendants"
       style={GRAPH_STYLE}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >

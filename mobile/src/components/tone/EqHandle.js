@@ -1,40 +1,44 @@
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { styled } from 'styled-components/native';
 import { PARAMETERS } from '../../constants/parameters.js';
 import { bandColors, colors, sizes } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useLiveKit } from '../../hooks/stores.js';
 import { useGesture } from '../../hooks/useGesture.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { Small } from '../common/typography.js';
-import { frequencyToX, gainToY, xToFrequency, yToGain } from './eqGeometry.js';
+import { xToFrequency, yToGain } from './eqGeometry.js';
+import { useHandlePosition } from './useHandlePosition.js';
 
 /** Below the distance at which a scroll view takes the touch, and above a tap's wobble. */
 const DRAG_THRESHOLD = 3;
 
 /** One band on the graph: sideways sets its frequency, up and down its gain. */
 export function EqHandle({ groupId, band, number, graphWidth, isSelected, onDragBegin }) {
-  const { editor, buffer } = useServices();
+  const { editor } = useServices();
   const frequencyId = `${groupId}.eq.${band.id}.freqHz`;
   const gainId = `${groupId}.eq.${band.id}.gainDb`;
   const { beginGesture, endGesture } = useGesture(() => onDragBegin(band.id));
   const grabOffsetRef = useRef(null);
+  const { x, y } = useHandlePosition(frequencyId, gainId, graphWidth);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }],
+  }));
 
   const beginDrag = useStableCallback(({ absoluteX, absoluteY }) => {
     beginGesture();
-    const { values } = buffer.store.getState();
-    grabOffsetRef.current = {
-      x: frequencyToX(values[frequencyId], graphWidth) - absoluteX,
-      y: gainToY(values[gainId]) - absoluteY,
-    };
+    grabOffsetRef.current = { x: x.get() - absoluteX, y: y.get() - absoluteY };
   });
 
   const moveHandle = useStableCallback(({ absoluteX, absoluteY }) => {
-    const { x, y } = grabOffsetRef.current;
+    const offset = grabOffsetRef.current;
     editor.applyChanges(
-      { [frequencyId]: xToFrequency(absoluteX + x, graphWidth), [gainId]: yToGain(absoluteY + y) },
+      {
+        [frequencyId]: xToFrequency(absoluteX + offset.x, graphWidth),
+        [gainId]: yToGain(absoluteY + offset.y),
+      },
       `${PARAMETERS[gainId].groupName} ${band.name.toLowerCase()} band`,
     );
   });
@@ -51,7 +55,7 @@ export function EqHandle({ groupId, band, number, graphWidth, isSelected, onDrag
   );
 
   return (
-    <HandlePosition frequencyId={frequencyId} gainId={gainId} graphWidth={graphWidth}>
+    <Animated.View style={[ORIGIN_STYLE, positionStyle]}>
       <GestureDetector gesture={pan}>
         <View testID={`eq-handle-${band.id}`} collapsable={false} style={TARGET_STYLE}>
           <Knob $color={bandColors[band.id]} $isSelected={isSelected}>
@@ -61,19 +65,7 @@ export function EqHandle({ groupId, band, number, graphWidth, isSelected, onDrag
           </Knob>
         </View>
       </GestureDetector>
-    </HandlePosition>
-  );
-}
-
-/** Subscribes by itself, so that a drag does not render the gesture detector. */
-function HandlePosition({ frequencyId, gainId, graphWidth, children }) {
-  const translateX = frequencyToX(
-    useLiveKit((kit) => kit.values[frequencyId]),
-    graphWidth,
-  );
-  const translateY = gainToY(useLiveKit((kit) => kit.values[gainId]));
-  return (
-    <View style={[ORIGIN_STYLE, { transform: [{ translateX }, { translateY }] }]}>{children}</View>
+    </Animated.View>
   );
 }
 
