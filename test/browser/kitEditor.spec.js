@@ -109,6 +109,19 @@ test('a silent module gives an error and moves the thumb back', async ({ app }) 
   expect(await thumb.boundingBox()).toEqual(restingBox);
 });
 
+test('a drag that is reverted while still held moves the thumb back', async ({ app, page }) => {
+  const slider = app.getControl('Tune', 'slider');
+  const thumb = slider.locator('div').nth(1);
+  const restingBox = await thumb.boundingBox();
+  await app.radio.silence(true);
+
+  await app.beginDrag(slider, 80);
+  await expect(app.getText(/did not answer/)).toBeVisible();
+  await page.mouse.up();
+
+  await expect.poll(() => thumb.boundingBox()).toEqual(restingBox);
+});
+
 test('offline, the cached kit is shown read-only', async ({ app }) => {
   await app.openOffline();
   await app.tap('Edit kit');

@@ -46,6 +46,24 @@ test('plus steps from a value that is still being typed', async () => {
   expect(phone.module.kits.getValue('snare.decay')).toBe(26);
 });
 
+test('the error of a typed value does not follow a change of pad', async () => {
+  fireEvent(screen.getByLabelText('Decay value'), 'focus');
+  fireEvent.changeText(screen.getByLabelText('Decay value'), 'long');
+  fireEvent(screen.getByLabelText('Decay value'), 'blur');
+  expect(screen.getByText(/not a number/)).toBeOnTheScreen();
+
+  await press('Kick', 'tab');
+
+  expect(screen.queryByText(/not a number/)).toBeNull();
+});
+
+test('the native slider has its name and value for screen readers', () => {
+  expect(screen.getByLabelText('Tune').props).toMatchObject({
+    accessibilityLabel: 'Tune',
+    accessibilityValue: { text: '0.0 st' },
+  });
+});
+
 test('the EQ and compressor sections edit the module', async () => {
   await press('EQ', 'tab');
   await press('Increase Low gain');

@@ -1,4 +1,5 @@
 import { styled } from 'styled-components/native';
+import { Deferred } from '../components/common/Deferred.js';
 import { Panes } from '../components/common/layout.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
 import { ParameterChoice } from '../components/controls/ParameterChoice.js';
@@ -24,12 +25,14 @@ export function EffectsScreen() {
             <ParameterSlider id="effects.reverbLevel" label="Level" />
             <ParameterSlider id="effects.reverbTime" label="Time" />
           </EffectBlock>
-          <EffectBlock title="Master compressor" switchId="master.comp.on">
-            <CompressorEditor groupId="master" />
-          </EffectBlock>
-          <EffectBlock title="Master EQ" switchId="master.eqOn">
-            <EqEditor groupId="master" />
-          </EffectBlock>
+          <Deferred>
+            <EffectBlock title="Master compressor" switchId="master.comp.on">
+              <CompressorEditor groupId="master" />
+            </EffectBlock>
+            <EffectBlock title="Master EQ" switchId="master.eqOn">
+              <EqEditor groupId="master" />
+            </EffectBlock>
+          </Deferred>
         </Blocks>
       </ScrollContent>
     </KitScreenFrame>

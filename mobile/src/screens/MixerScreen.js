@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Fill } from '../components/common/layout.js';
+import { Deferred } from '../components/common/Deferred.js';
+import { FILL_STYLE } from '../components/common/layout.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
 import { Segments } from '../components/common/Segments.js';
 import { ParameterSlider } from '../components/controls/ParameterSlider.js';
@@ -14,19 +15,21 @@ const FIELDS = [
   { id: 'pan', name: 'Pan' },
 ];
 
+/** About as many as a phone shows without scrolling. */
+const FIRST_CHANNEL_COUNT = 5;
+
 export function MixerScreen() {
   const { isTablet } = useLayoutSize();
   const [selectedField, setSelectedField] = useState('level');
   const fields = isTablet ? FIELDS.map(({ id }) => id) : [selectedField];
   useUnsavedEditsGuard();
 
+  const channels = PADS.map((pad) => <MixerChannel key={pad.id} pad={pad} fields={fields} />);
   return (
     <KitScreenFrame title="Mixer">
       <ScrollContent isWide>
         <Strip>
-          <Fill>
-            <ParameterSlider id="module.masterLevel" />
-          </Fill>
+          <ParameterSlider id="module.masterLevel" style={FILL_STYLE} />
         </Strip>
         {!isTablet && (
           <Segments
@@ -36,9 +39,8 @@ export function MixerScreen() {
             onSelect={setSelectedField}
           />
         )}
-        {PADS.map((pad) => (
-          <MixerChannel key={pad.id} pad={pad} fields={fields} />
-        ))}
+        {channels.slice(0, FIRST_CHANNEL_COUNT)}
+        <Deferred>{channels.slice(FIRST_CHANNEL_COUNT)}</Deferred>
       </ScrollContent>
     </KitScreenFrame>
   );

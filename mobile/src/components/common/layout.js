@@ -28,6 +28,8 @@ export const Panes = styled.View`
 `;
 
 /** Takes the remaining space of its row or column. */
+export const FILL_STYLE = { flex: 1 };
+
 export const Fill = styled.View`
   flex: 1;
 `;

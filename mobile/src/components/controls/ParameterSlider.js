@@ -5,7 +5,7 @@ import { useParameter } from '../../hooks/useParameter.js';
 import { SliderRow } from './SliderRow.js';
 
 /** A SliderRow bound to a module parameter. `hasTicks` plays a haptic on every step. */
-export function ParameterSlider({ id, label, name, hasTicks = false, isHeld }) {
+export function ParameterSlider({ id, label, name, hasTicks = false, isHeld, style }) {
   const parameter = PARAMETERS[id];
   const { value, setValue, disabled } = useParameter(id);
   const beginEditGesture = useEditGesture();
@@ -18,14 +18,13 @@ export function ParameterSlider({ id, label, name, hasTicks = false, isHeld }) {
 
   return (
     <SliderRow
-      // Typed text and errors belong to one parameter, and must not follow a change of pad.
-      key={id}
       label={label ?? parameter.label}
       name={name ?? parameter.label}
       range={parameter}
       value={value}
       disabled={disabled}
       isHeld={isHeld}
+      style={style}
       onChange={handleChange}
       onGestureBegin={beginEditGesture}
     />

@@ -2,11 +2,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { styled } from 'styled-components/native';
 import { useHeldValue } from '../../hooks/useHeldValue.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { formatValue, stepValue } from '../../utils/ranges.js';
 import { FieldError } from '../common/FieldError.js';
-import { Fill, Row } from '../common/layout.js';
+import { Row } from '../common/layout.js';
 import { commitPendingInput } from '../common/pendingInput.js';
 import { Body } from '../common/typography.js';
 import { ReadoutContext } from './Readout.js';
@@ -17,7 +18,7 @@ import { ValueField } from './ValueField.js';
 /**
  * The app's one numeric control: a slider, minus and plus, and a value that can be typed.
  *
- * `range` is `{ min, max, step, scale?, unit? }`. `label` is text or an element, and `name` the
+ * `range` is `{ min, max, step, scale?, unit? }`. `label` is text or elements for its row, and `name` the
  * accessible name where `label` is not enough. `onGestureBegin()` runs when a drag, hold or typing
  * starts, and returns the function to run when it ends. `isHeld` says that another control is
  * dragging the value.
@@ -31,12 +32,20 @@ export function SliderRow({
   onGestureBegin,
   disabled = false,
   isHeld = false,
+  style,
 }) {
   const accessibleName = name ?? label;
   const [error, setError] = useState(null);
+  const [previousRange, setPreviousRange] = useState(range);
+  // The row is reused for another pad or band, which costs far less than mounting it again.
+  const isNewRange = range !== previousRange;
+  if (isNewRange) {
+    setPreviousRange(range);
+    setError(null);
+  }
   // During a drag only the readout follows `value`; the other parts have no reason to render.
   const [isDragging, setIsDragging] = useState(false);
-  const restingValue = useHeldValue(value, isDragging || isHeld);
+  const restingValue = useHeldValue(value, (isDragging || isHeld) && !isNewRange);
 
   const changeValue = useStableCallback((nextValue) => {
     if (error) setError(null);
@@ -63,9 +72,9 @@ export function SliderRow({
   const stepper = { disabled, onStep: stepBy, onGestureBegin };
   return (
     <ReadoutContext value={formatValue(range, value)}>
-      <View>
+      <View style={style}>
         <Row>
-          <Fill>{typeof label === 'string' ? <Body aria-hidden>{label}</Body> : label}</Fill>
+          {typeof label === 'string' ? <Label aria-hidden>{label}</Label> : label}
           <ValueField {...shared} onError={setError} onGestureBegin={onGestureBegin} />
         </Row>
         <Row>
@@ -84,3 +93,7 @@ export function SliderRow({
     </ReadoutContext>
   );
 }
+
+const Label = styled(Body)`
+  flex: 1;
+`;

@@ -7,12 +7,21 @@ import {
   getMaxSliderPosition,
   toSliderPosition,
 } from '../../utils/ranges.js';
+import { useThumbReset } from './useThumbReset.js';
 
 const KEY_DIRECTIONS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 /** The platform's slider, driven by whole positions so that it also serves log scales. */
 export function SliderTrack({ name, range, value, disabled, onChange, onStep, onGestureBegin }) {
   const { beginGesture, endGesture } = useGesture(onGestureBegin);
+  const position = toSliderPosition(range, value);
+  const valueText = formatValue(range, value);
+  const { sliderKey, reportRelease } = useThumbReset(position);
+
+  function handleRelease(releasedPosition) {
+    endGesture();
+    reportRelease(releasedPosition);
+  }
 
   function handleKeyDown(event) {
     const direction = KEY_DIRECTIONS[event.nativeEvent.key];
@@ -23,22 +32,26 @@ export function SliderTrack({ name, range, value, disabled, onChange, onStep, on
 
   return (
     <Slider
+      key={sliderKey}
+      // The native slider reads only the `accessibility` props, and the browser's the `aria` ones.
+      accessibilityLabel={name}
+      accessibilityValue={{ text: valueText }}
       aria-label={name}
       aria-disabled={disabled}
       aria-valuemin={0}
       aria-valuemax={getMaxSliderPosition(range)}
-      aria-valuenow={toSliderPosition(range, value)}
-      aria-valuetext={formatValue(range, value)}
+      aria-valuenow={position}
+      aria-valuetext={valueText}
       tabIndex={0}
       onKeyDown={handleKeyDown}
       disabled={disabled}
       step={1}
       maximumValue={getMaxSliderPosition(range)}
-      value={toSliderPosition(range, value)}
+      value={position}
       tapToSeek
       onSlidingStart={beginGesture}
-      onValueChange={(position) => onChange(fromSliderPosition(range, position))}
-      onSlidingComplete={endGesture}
+      onValueChange={(nextPosition) => onChange(fromSliderPosition(range, nextPosition))}
+      onSlidingComplete={handleRelease}
       minimumTrackTintColor={disabled ? colors.textMuted : colors.value}
       maximumTrackTintColor={colors.track}
       thumbTintColor={disabled ? colors.textMuted : colors.text}

@@ -47,7 +47,8 @@ export function ValueField({ name, range, value, disabled, onChange, onError, on
   }, [isFocused, endTyping]);
 
   return (
-    <Box>
+    // If flattened, the well's z-index would reorder native views and cancel their focus or drag.
+    <Box collapsable={false}>
       <Well $isFocused={isFocused}>
         {!isFocused && (
           <Strong aria-hidden numberOfLines={1} $color={disabled ? colors.textMuted : colors.value}>

@@ -4,7 +4,7 @@ import { colors, padColors } from '../../constants/theme.js';
 import { usePadInstrument, usePadInstrumentName, useParameterValue } from '../../hooks/stores.js';
 import { getTunedPitch } from '../../utils/pitch.js';
 import { formatNumber } from '../../utils/ranges.js';
-import { Dot } from '../common/layout.js';
+import { Dot, FILL_STYLE } from '../common/layout.js';
 import { SelectableRow } from '../common/SelectableRow.js';
 import { Caption, Overline, Small } from '../common/typography.js';
 
@@ -20,7 +20,7 @@ export function PadRow({ pad, isSelected, onOpen }) {
       <Overline $color={colors.text} style={PAD_NAME_STYLE}>
         {pad.name}
       </Overline>
-      <Caption $color={colors.text} numberOfLines={2} style={INSTRUMENT_STYLE}>
+      <Caption $color={colors.text} numberOfLines={2} style={FILL_STYLE}>
         {instrumentName}
       </Caption>
       <Caption>{getTunedPitch(instrument, tune)?.noteName}</Caption>
@@ -33,5 +33,4 @@ export function PadRow({ pad, isSelected, onOpen }) {
 }
 
 const PAD_NAME_STYLE = { minWidth: 52 };
-const INSTRUMENT_STYLE = { flex: 1 };
 const TUNE_STYLE = { minWidth: 36, textAlign: 'right' };

@@ -3,6 +3,7 @@ import { colors } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useKit } from '../../hooks/stores.js';
 import { formatSlot } from '../../utils/kitNames.js';
+import { FILL_STYLE } from '../common/layout.js';
 import { SelectableRow } from '../common/SelectableRow.js';
 import { Body, Caption } from '../common/typography.js';
 
@@ -16,7 +17,7 @@ export function KitRow({ entry, ...rowProps }) {
   return (
     <SelectableRow {...rowProps}>
       <Caption style={SLOT_STYLE}>{formatSlot(slot)}</Caption>
-      <Body numberOfLines={2} style={NAME_STYLE}>
+      <Body numberOfLines={2} style={FILL_STYLE}>
         {name}
       </Body>
       {hasDraft && <Caption $color={colors.accent}>Edited</Caption>}
@@ -30,4 +31,3 @@ export function KitRow({ entry, ...rowProps }) {
 }
 
 const SLOT_STYLE = { minWidth: 30 };
-const NAME_STYLE = { flex: 1 };

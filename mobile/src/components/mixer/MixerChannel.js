@@ -3,7 +3,7 @@ import { spacing } from '../../constants/theme.js';
 import { useKit } from '../../hooks/stores.js';
 import { isPadSilenced } from '../../utils/values.js';
 import { glassSurface } from '../common/Card.js';
-import { Fill } from '../common/layout.js';
+import { FILL_STYLE } from '../common/layout.js';
 import { ParameterSlider } from '../controls/ParameterSlider.js';
 import { ChannelHeading } from './ChannelHeading.js';
 
@@ -18,13 +18,13 @@ export function MixerChannel({ pad, fields }) {
       $isSilenced={isSilenced}
     >
       {fields.map((field, index) => (
-        <Fill key={field}>
-          <ParameterSlider
-            id={`${pad.id}.${field}`}
-            name={`${pad.name} ${field}`}
-            label={index === 0 ? heading : undefined}
-          />
-        </Fill>
+        <ParameterSlider
+          key={index}
+          id={`${pad.id}.${field}`}
+          name={`${pad.name} ${field}`}
+          label={index === 0 ? heading : undefined}
+          style={FILL_STYLE}
+        />
       ))}
     </Strip>
   );
