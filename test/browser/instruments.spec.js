@@ -14,6 +14,21 @@ test('the picker opens on the pad’s instrument, in its category', async ({ app
   await expect(app.getControl(/^Maple Snare 14/)).toBeInViewport();
 });
 
+test('the picker opens on the last instrument of a category, and scrolls to the first', async ({
+  app,
+  page,
+}) => {
+  const toms = INSTRUMENTS.filter(({ category }) => category === 'Tom');
+  await app.module.panelSet('snare', 'instrumentId', toms.at(-1).id);
+  await app.tap(/Tom · .* browse$/);
+  await expect(app.getText(toms.at(-1).name)).toBeInViewport();
+
+  await app.getText(toms.at(-1).name).hover();
+  await page.mouse.wheel(0, -10_000);
+
+  await expect(app.getText(toms[0].name)).toBeInViewport();
+});
+
 test('a tap loads and sounds an instrument, and the list stays open', async ({ app }) => {
   await app.tap(/browse$/);
   await app.tap('Kick', 'tab');

@@ -34,7 +34,11 @@ export function InstrumentPickerScreen({ navigation, route }) {
     </>
   );
   const browser = hasInstruments ? (
-    <InstrumentBrowser padId={padId} onSearchFocusChange={setIsSearchFocused} />
+    <InstrumentBrowser
+      padId={padId}
+      isSearchFocused={isSearchFocused}
+      onSearchFocusChange={setIsSearchFocused}
+    />
   ) : (
     <EmptyState title="Reading instruments" />
   );

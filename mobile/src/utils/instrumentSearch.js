@@ -2,12 +2,16 @@ import { toAsciiPunctuation } from './text.js';
 
 /** Returns `search(query)`: the instruments whose name or category holds every word of `query`. */
 export function createInstrumentSearch(instruments) {
-  const searchTexts = instruments.map(({ name, category }) => normalizeText(`${name} ${category}`));
+  const entries = instruments.map((instrument) => ({
+    instrument,
+    text: normalizeText(`${instrument.name} ${instrument.category}`),
+  }));
   return (query) => {
-    const words = normalizeText(query).split(/\s+/);
-    return instruments.filter((_, index) =>
-      words.every((word) => searchTexts[index].includes(word)),
-    );
+    let matches = entries;
+    for (const word of normalizeText(query).split(/\s+/)) {
+      matches = matches.filter(({ text }) => text.includes(word));
+    }
+    return matches.map(({ instrument }) => instrument);
   };
 }
 

@@ -7,6 +7,9 @@ import { SELECTABLE_ROW_HEIGHT } from './SelectableRow.js';
 /**
  * A virtualised list of SelectableRows. It scrolls `anchorIndex` into view when it opens and
  * whenever `scrollKey` changes. Rows are keyed by index, so new items reuse the mounted rows.
+ *
+ * With `initialHeight`, its first render is already at the anchor. Without `hasOverscan`, it renders
+ * only the rows in view.
  */
 export function DenseList({
   items,
@@ -14,16 +17,18 @@ export function DenseList({
   anchorIndex,
   scrollKey,
   columnCount = 1,
+  initialHeight = 0,
+  hasOverscan = true,
   ...listProps
 }) {
   const listRef = useRef(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const isMeasured = viewportHeight > 0;
+  const [height, setHeight] = useState(initialHeight);
+  const isMeasured = height > 0;
+  const topRow = isMeasured ? getTopRow(Math.floor(anchorIndex / columnCount), height) : 0;
+  const [initialTopRow, setInitialTopRow] = useState(topRow);
 
   const revealAnchor = useStableCallback(() => {
-    const anchorBottom = (Math.floor(anchorIndex / columnCount) + 1) * SELECTABLE_ROW_HEIGHT;
-    const offset = anchorBottom <= viewportHeight ? 0 : anchorBottom - viewportHeight / 2;
-    listRef.current.scrollToOffset({ offset, animated: false });
+    listRef.current.scrollToOffset({ offset: topRow * SELECTABLE_ROW_HEIGHT, animated: false });
   });
 
   useEffect(() => {
@@ -38,13 +43,22 @@ export function DenseList({
       keyExtractor={getIndexKey}
       renderItem={({ item }) => renderRow(item)}
       getItemLayout={getRowLayout}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      windowSize={3}
+      initialScrollIndex={initialTopRow}
+      // With an initial index, the list ignores a jump back to offset 0.
+      onScroll={() => setInitialTopRow(0)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      windowSize={hasOverscan ? 3 : 1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
       {...listProps}
     />
   );
+}
+
+/** Row 0 if `anchorRow` is in view from there, otherwise the row that centres it. */
+function getTopRow(anchorRow, height) {
+  const visibleRowCount = Math.floor(height / SELECTABLE_ROW_HEIGHT);
+  return anchorRow >= visibleRowCount ? anchorRow - Math.floor(visibleRowCount / 2) : 0;
 }
 
 function getIndexKey(_item, index) {

@@ -2,12 +2,14 @@ import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCatalog, usePadInstrument } from '../../hooks/stores.js';
 import { createInstrumentSearch } from '../../utils/instrumentSearch.js';
 import { ChipBar } from '../common/ChipBar.js';
 import { DenseList } from '../common/DenseList.js';
 import { EmptyState } from '../common/EmptyState.js';
+import { Fill } from '../common/layout.js';
 import { SearchField } from '../common/SearchField.js';
 import { InstrumentRow } from './InstrumentRow.js';
 
@@ -39,7 +41,7 @@ const NO_MATCHES = {
 };
 
 /** Search, categories and the list of instruments. It opens on the pad's current instrument. */
-export function InstrumentBrowser({ padId, onSearchFocusChange }) {
+export function InstrumentBrowser({ padId, isSearchFocused, onSearchFocusChange }) {
   const { preferences } = useServices();
   const instruments = useCatalog((catalog) => catalog.instruments);
   const instrumentsById = useCatalog((catalog) => catalog.instrumentsById);
@@ -59,13 +61,20 @@ export function InstrumentBrowser({ padId, onSearchFocusChange }) {
   }
 
   const [group, setGroup] = useState(() => readGroup(loadedInstrument?.category ?? categories[0]));
-  const [query, setQuery] = useState('');
-  const searchText = query.trim();
-  const isSearching = searchText !== '';
-  const listed = isSearching ? search(searchText) : group.members;
+  // Null while a group is shown. An empty search lists every instrument.
+  const [query, setQuery] = useState(null);
+  const [listHeight, setListHeight] = useState(0);
+  const isSearching = query !== null;
+  const listed = isSearching ? search(query) : group.members;
+
+  function beginSearch() {
+    setQuery(query ?? '');
+    onSearchFocusChange(true);
+  }
 
   function selectGroup(id) {
-    setQuery('');
+    Keyboard.dismiss();
+    setQuery(null);
     setGroup(readGroup(id));
   }
 
@@ -74,9 +83,9 @@ export function InstrumentBrowser({ padId, onSearchFocusChange }) {
       <SearchField
         label="Search instruments"
         placeholder={`Search ${instruments.length} instruments`}
-        value={query}
+        value={query ?? ''}
         onChangeText={setQuery}
-        onFocus={() => onSearchFocusChange(true)}
+        onFocus={beginSearch}
         onBlur={() => onSearchFocusChange(false)}
       />
       <ChipBar
@@ -85,13 +94,21 @@ export function InstrumentBrowser({ padId, onSearchFocusChange }) {
         selectedId={isSearching ? null : group.id}
         onSelect={selectGroup}
       />
-      <DenseList
-        items={listed}
-        scrollKey={isSearching ? `search ${searchText}` : group.id}
-        anchorIndex={isSearching ? 0 : listed.indexOf(loadedInstrument)}
-        renderRow={(instrument) => <InstrumentRow padId={padId} instrument={instrument} />}
-        ListEmptyComponent={<EmptyState {...(isSearching ? NO_MATCHES : group.empty)} />}
-      />
+      <Fill onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
+        {listHeight > 0 && (
+          <DenseList
+            initialHeight={listHeight}
+            items={listed}
+            scrollKey={isSearching ? `search ${query}` : group.id}
+            anchorIndex={isSearching ? 0 : listed.indexOf(loadedInstrument)}
+            // Each keystroke replaces every row. A drag of the list ends the typing.
+            hasOverscan={!isSearchFocused}
+            onScrollBeginDrag={() => Keyboard.dismiss()}
+            renderRow={(instrument) => <InstrumentRow padId={padId} instrument={instrument} />}
+            ListEmptyComponent={<EmptyState {...(isSearching ? NO_MATCHES : group.empty)} />}
+          />
+        )}
+      </Fill>
     </>
   );
 }

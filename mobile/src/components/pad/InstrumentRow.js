@@ -8,6 +8,7 @@ import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { selectIsEditable } from '../../services/kit/kitSelectors.js';
 import { getTunedPitch } from '../../utils/pitch.js';
 import { IconButton } from '../common/IconButton.js';
+import { FILL_STYLE } from '../common/layout.js';
 import { SelectableRow } from '../common/SelectableRow.js';
 import { Body, Caption } from '../common/typography.js';
 
@@ -45,7 +46,7 @@ export const InstrumentRow = memo(function InstrumentRow({ padId, instrument }) 
         }
       >
         {isLoaded && <Check size={sizes.icon} color={colors.value} />}
-        <Body numberOfLines={1} style={isLoaded ? NAME_STYLE : INDENTED_NAME_STYLE}>
+        <Body numberOfLines={1} style={isLoaded ? FILL_STYLE : INDENTED_NAME_STYLE}>
           <NameText />
         </Body>
         <Caption>
@@ -56,5 +57,4 @@ export const InstrumentRow = memo(function InstrumentRow({ padId, instrument }) 
   );
 });
 
-const NAME_STYLE = { flex: 1 };
 const INDENTED_NAME_STYLE = { flex: 1, marginLeft: 28 };
