@@ -1,5 +1,6 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import { Platform } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { Banner } from '../common/Banner.js';
@@ -12,7 +13,8 @@ const BANNER_MESSAGES = {
 };
 
 const PERMISSION_REASON =
-  'Lugtone uses Bluetooth to find your drum module and send it your edits. It does not use your location.';
+  'Lugtone uses Bluetooth to find your drum module and send it your edits. It does not use your location.' +
+  (Platform.OS === 'android' ? ' Android 11 and older still call this permission Location.' : '');
 
 /** Explains why the radio cannot scan, and offers what fixes it. */
 export function RadioProblem({ radioState }) {
