@@ -26,8 +26,7 @@ export function FirmwareScreen({ navigation }) {
     <Screen>
       <ScreenHeader title="Firmware" overline={module?.name} />
       {module ? (
-        // Focusable, so that a keyboard can scroll the notes while the screen has no button.
-        <ScrollContent tabIndex={0}>
+        <ScrollContent isWide>
           {isOffline && !isInstalling && <OfflineBanner consequence="Connect it to update." />}
           <FirmwareDetails
             installedVersion={module.firmwareVersion}

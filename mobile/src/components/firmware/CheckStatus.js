@@ -19,8 +19,12 @@ const CARDS_BY_STATUS = {
 
 /** The state of the check, while it has found no update. */
 export function CheckStatus() {
-  const { firmwareChecker } = useServices();
+  const { device, firmwareChecker } = useServices();
   const status = useFirmwareCheck((check) => check.status);
+  if (!device.serverUrls.firmware) {
+    const message = 'Firmware updates are not available in this version of Lugtone.';
+    return <StatusCard {...CARDS_BY_STATUS.failed} message={message} />;
+  }
   return (
     <StatusCard {...CARDS_BY_STATUS[status]}>
       <Button

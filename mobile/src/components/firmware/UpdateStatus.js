@@ -27,8 +27,9 @@ export function UpdateStatus({ onDone }) {
   }
   if (phase === 'failed') {
     const message = error.userMessage ?? 'Something went wrong. Try again.';
+    const title = error.code === 'lowBattery' ? 'Update not started' : 'Update failed';
     return (
-      <StatusCard isError icon={TriangleAlert} title="Update failed" message={message}>
+      <StatusCard isError icon={TriangleAlert} title={title} message={message}>
         <InstallButton label="Retry" />
       </StatusCard>
     );

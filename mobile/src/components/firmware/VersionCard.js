@@ -1,23 +1,34 @@
+import { styled } from 'styled-components/native';
 import { colors } from '../../constants/theme.js';
 import { Card } from '../common/Card.js';
-import { Fill, Panes } from '../common/layout.js';
+import { Panes } from '../common/layout.js';
 import { Caption, Headline } from '../common/typography.js';
 
 export function VersionCard({ installedVersion, availableVersion }) {
   return (
     <Card title="Version">
-      <Panes>
-        <Fill accessible>
+      <Versions>
+        <Version accessible>
           <Caption>Installed</Caption>
           <Headline>{installedVersion}</Headline>
-        </Fill>
+        </Version>
         {availableVersion && (
-          <Fill accessible>
+          <Version accessible>
             <Caption>Available</Caption>
             <Headline $color={colors.value}>{availableVersion}</Headline>
-          </Fill>
+          </Version>
         )}
-      </Panes>
+      </Versions>
     </Card>
   );
 }
+
+// A long version, such as a pre-release, takes a row of its own.
+const Versions = styled(Panes)`
+  flex-wrap: wrap;
+`;
+
+const Version = styled.View`
+  min-width: 45%;
+  max-width: 100%;
+`;
