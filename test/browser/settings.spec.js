@@ -163,6 +163,18 @@ test.describe('when a request fails', () => {
     await expect(app.getText(email)).toBeVisible();
   });
 
+  test('Send a new code clears the refused one', async ({ app }) => {
+    const email = createEmail();
+    await app.openOffline();
+    await app.tap('Settings');
+    await requestCode(app, email);
+    await submitCode(app, getWrongCode(await readMailedCode(app, email)));
+    await app.getText(/code is wrong or has expired/).waitFor();
+    await app.tap('Send a new code');
+    await expect(app.getControl('Code', 'textbox')).toBeEmpty();
+    await expect(app.getText(/code is wrong or has expired/)).toBeHidden();
+  });
+
   test('a backup says "Try again later", and works once the server is back', async ({
     app,
     page,

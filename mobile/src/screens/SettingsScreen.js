@@ -1,4 +1,4 @@
-import { styled } from 'styled-components/native';
+import { Column } from '../components/common/layout.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
@@ -6,38 +6,26 @@ import { Caption } from '../components/common/typography.js';
 import { AccountSection } from '../components/settings/AccountSection.js';
 import { AppCard } from '../components/settings/AppCard.js';
 import { ModuleCard } from '../components/settings/ModuleCard.js';
-import { spacing } from '../constants/theme.js';
+import { CardColumns } from '../components/training/CardColumns.js';
 import { useServices } from '../contexts/ServicesContext.js';
-import { useLayoutSize } from '../hooks/useLayoutSize.js';
 
 export function SettingsScreen() {
   const { device } = useServices();
-  const { isTablet } = useLayoutSize();
   return (
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollContent isWide>
-        <Columns $isTablet={isTablet}>
-          <Cards $isTablet={isTablet}>
+        <CardColumns>
+          <Column>
             <AccountSection />
-          </Cards>
-          <Cards $isTablet={isTablet}>
+          </Column>
+          <Column>
             <ModuleCard />
             <AppCard />
             <Caption $isCentered>Lugtone {device.appInfo.version}</Caption>
-          </Cards>
-        </Columns>
+          </Column>
+        </CardColumns>
       </ScrollContent>
     </Screen>
   );
 }
-
-const Columns = styled.View`
-  flex-direction: ${({ $isTablet }) => ($isTablet ? 'row' : 'column')};
-  gap: ${spacing.gap}px;
-`;
-
-const Cards = styled.View`
-  ${({ $isTablet }) => $isTablet && 'flex: 1;'}
-  gap: ${spacing.gap}px;
-`;

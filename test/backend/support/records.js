@@ -1,7 +1,7 @@
 // Valid records with only the fields that the API requires of every client.
 import { createHash, randomUUID } from 'node:crypto';
 
-export const EARLIER = '2026-03-01T10:00:00.000Z';
+const EARLIER = '2026-03-01T10:00:00.000Z';
 export const LATER = '2026-03-02T10:00:00.000Z';
 export const EMPTY_BACKUP = { setlists: [], songs: [], sessions: [], media: [] };
 

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { featureColors } from '../../constants/theme.js';
 import { useDialogs } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useBackup } from '../../hooks/accountStores.js';
+import { useIsBackupBusy } from '../../hooks/accountStores.js';
 import { useAction } from '../../hooks/useAction.js';
 import { Card } from '../common/Card.js';
 import { ActionRow } from './ActionRow.js';
@@ -16,8 +16,8 @@ export function AccountCard({ email }) {
   const dialogs = useDialogs();
   const runAction = useAction();
   const [isDeleting, setIsDeleting] = useState(false);
-  const isBackupRunning = useBackup(({ operation }) => operation !== null);
-  const isBusy = isDeleting || isBackupRunning;
+  const isBackupBusy = useIsBackupBusy();
+  const isBusy = isDeleting || isBackupBusy;
 
   async function deleteAccount() {
     const isConfirmed = await dialogs.confirm({

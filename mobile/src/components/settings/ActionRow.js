@@ -5,13 +5,14 @@ import { Fill } from '../common/layout.js';
 import { Touchable } from '../common/Touchable.js';
 import { RowLabel } from './RowLabel.js';
 
-export function ActionRow({ disabled, onPress, ...labelProps }) {
+/** `isLink` marks a row that opens another screen or page. */
+export function ActionRow({ icon, color, title, subtitle, isLink = false, disabled, onPress }) {
   return (
     <Target disabled={disabled} onPress={onPress}>
       <Fill>
-        <RowLabel {...labelProps} />
+        <RowLabel icon={icon} color={color} title={title} subtitle={subtitle} />
       </Fill>
-      <ChevronRight size={sizes.icon} color={colors.textMuted} />
+      {isLink && <ChevronRight size={sizes.icon} color={colors.textMuted} />}
     </Target>
   );
 }

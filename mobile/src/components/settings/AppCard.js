@@ -30,6 +30,7 @@ export function AppCard() {
       />
       {serverUrl && (
         <ActionRow
+          isLink
           icon={ShieldCheck}
           color={featureColors.routing}
           title="Privacy"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useBackup } from '../../hooks/accountStores.js';
+import { useIsBackupBusy } from '../../hooks/accountStores.js';
 import { describeOutcome } from '../../utils/backupText.js';
 import { Button } from '../common/Button.js';
 import { Column } from '../common/layout.js';
@@ -9,7 +9,7 @@ import { Column } from '../common/layout.js';
 export function BackupActions() {
   const navigation = useNavigation();
   const { backup, notices } = useServices();
-  const isRunning = useBackup(({ operation }) => operation !== null);
+  const isBusy = useIsBackupBusy();
 
   /** Settings shows the outcome itself, so only a user who has left it needs a notice. */
   function announceOutcome(outcome) {
@@ -22,13 +22,13 @@ export function BackupActions() {
     <Column $gap={spacing.sm}>
       <Button
         label="Back up now"
-        disabled={isRunning}
+        disabled={isBusy}
         onPress={() => backup.runBackup().then(announceOutcome)}
       />
       <Button
         variant="secondary"
         label="Restore"
-        disabled={isRunning}
+        disabled={isBusy}
         onPress={() => backup.runRestore().then(announceOutcome)}
       />
     </Column>

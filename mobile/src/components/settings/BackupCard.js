@@ -9,6 +9,8 @@ import { Caption } from '../common/typography.js';
 import { BackupStatus } from './BackupStatus.js';
 import { RowLabel } from './RowLabel.js';
 
+const RESTORE_HINT = 'Restore brings back what is missing or newer. It never deletes.';
+
 /** `children` are its actions. */
 export function BackupCard({ children }) {
   const accountId = useAccount((state) => state.account?.id);
@@ -24,8 +26,8 @@ export function BackupCard({ children }) {
         <Caption $color={colors.textSoft}>
           Holds your setlists, songs, training history, charts and tracks. Kits stay on the module.
         </Caption>
-        <BackupStatus />
         {children}
+        <BackupStatus hint={accountId && RESTORE_HINT} />
       </Column>
     </Card>
   );

@@ -6,10 +6,10 @@ import { describeOutcome, describeProgress, OPERATION_LABELS } from '../../utils
 import { Banner } from '../common/Banner.js';
 import { Column } from '../common/layout.js';
 import { ProgressBar } from '../common/ProgressBar.js';
-import { Small } from '../common/typography.js';
+import { Caption, Small } from '../common/typography.js';
 
-/** The progress of a backup or restore, and then its outcome. */
-export function BackupStatus() {
+/** The progress of a backup or restore, and then its outcome. `hint` shows before either. */
+export function BackupStatus({ hint }) {
   const { operation, progress, outcome } = useBackup((state) => state);
 
   if (operation) {
@@ -20,7 +20,7 @@ export function BackupStatus() {
       </Column>
     );
   }
-  if (!outcome) return null;
+  if (!outcome) return hint ? <Caption>{hint}</Caption> : null;
 
   const message = describeOutcome(outcome);
   if (outcome.error) return <Banner tone="error" icon={CloudOff} message={message} />;

@@ -1,15 +1,17 @@
 import { CODE_LIFETIME_MINUTES } from 'lugtone-backend/src/schemas.js';
 import { useState } from 'react';
+import { styled } from 'styled-components/native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { Button } from '../common/Button.js';
-import { Column } from '../common/layout.js';
+import { Row } from '../common/layout.js';
 import { SignInForm } from './SignInForm.js';
 
 export function CodeStep({ email, onChangeEmail, onSignedIn }) {
   const { account } = useServices();
   const runAction = useAction();
   const [isResending, setIsResending] = useState(false);
+  const [resendCount, setResendCount] = useState(0);
 
   async function signIn(codeText) {
     await account.signIn(email, codeText);
@@ -18,13 +20,16 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
 
   async function resendCode() {
     setIsResending(true);
-    await runAction(() => account.requestCode(email), 'A new code is on its way.');
+    const isSent = await runAction(() => account.requestCode(email), 'A new code is on its way.');
+    if (isSent) setResendCount(resendCount + 1);
     setIsResending(false);
   }
 
   return (
     <>
       <SignInForm
+        // A new code voids the typed one, so the field and its error start afresh.
+        key={resendCount}
         title="Check your email"
         message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
         label="Code"
@@ -33,10 +38,15 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
         submitLabel="Sign in"
         onSubmit={signIn}
       />
-      <Column $gap={0}>
+      <Links>
         <Button variant="link" label="Send a new code" isBusy={isResending} onPress={resendCode} />
         <Button variant="link" label="Change email" onPress={onChangeEmail} />
-      </Column>
+      </Links>
     </>
   );
 }
+
+const Links = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-evenly;
+`;

@@ -33,6 +33,7 @@ export function ModuleCard() {
   return (
     <Card title="Module">
       <ActionRow
+        isLink
         icon={Cpu}
         color={featureColors.mixer}
         title="Firmware"
