@@ -96,6 +96,7 @@ test('offline, leaving asks nothing and keeps the edits', async ({ app }) => {
   await app.radio.drop();
   await app.tap('Back');
   await app.tap('Back');
+  await expect(app.getText('Module offline. Your edits are kept.')).toBeVisible();
   await app.radio.restore();
   await app.getText('Connected').waitFor();
 

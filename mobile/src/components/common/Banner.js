@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { styled } from 'styled-components/native';
 import { colors, radii, sizes, spacing } from '../../constants/theme.js';
 import { Fill, Row } from './layout.js';
@@ -13,7 +14,7 @@ export function Banner({ icon: Icon, message, tone = 'warning', children }) {
   const { color, border, background } = TONES[tone];
   return (
     <Box role="status" $border={border} $background={background}>
-      <Message>
+      <Message $buttonCount={Children.toArray(children).length}>
         <Icon size={sizes.icon} color={color} />
         <Fill>
           <Caption $color={color}>{message}</Caption>
@@ -36,8 +37,9 @@ const Box = styled.View`
   background-color: ${({ $background }) => $background};
 `;
 
+// On a phone, two buttons wrap below the message.
 const Message = styled(Row)`
   flex-grow: 1;
-  flex-basis: 170px;
+  flex-basis: ${({ $buttonCount }) => ($buttonCount > 1 ? 260 : 170)}px;
   padding: ${spacing.sm}px 0;
 `;

@@ -6,9 +6,13 @@ import { IconButton } from './IconButton.js';
 import { Fill } from './layout.js';
 import { Headline, Overline, Title } from './typography.js';
 
+/** A longer title is set smaller, so that it fits beside the actions on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 /** `children` are the actions on the right. `isRoot` gives a large title and no Back button. */
 export function ScreenHeader({ title, titleColor, overline, isRoot = false, children }) {
   const navigation = useNavigation();
+  const isCrowded = Boolean(children) && title.length > MAX_LARGE_TITLE_LENGTH;
   const Heading = isRoot ? Headline : Title;
   return (
     <Bar $isRoot={isRoot}>
@@ -17,7 +21,12 @@ export function ScreenHeader({ title, titleColor, overline, isRoot = false, chil
       )}
       <Fill>
         {overline ? <Overline numberOfLines={1}>{overline}</Overline> : null}
-        <Heading role="heading" numberOfLines={2} $color={titleColor}>
+        <Heading
+          role="heading"
+          numberOfLines={2}
+          $color={titleColor}
+          style={isCrowded ? SMALL_TITLE_STYLE : undefined}
+        >
           {title}
         </Heading>
       </Fill>
@@ -25,6 +34,8 @@ export function ScreenHeader({ title, titleColor, overline, isRoot = false, chil
     </Bar>
   );
 }
+
+const SMALL_TITLE_STYLE = { fontSize: 17, lineHeight: 22 };
 
 const Bar = styled.View`
   flex-direction: row;

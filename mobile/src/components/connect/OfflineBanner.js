@@ -9,7 +9,7 @@ import { Button } from '../common/Button.js';
 import { FirmwareBanner } from './FirmwareBanner.js';
 
 /** Shown while the module cannot be used. `consequence` says what that means on this screen. */
-export function OfflineBanner({ consequence = 'Kits are read-only.' }) {
+export function OfflineBanner({ consequence }) {
   const { connection } = useServices();
   const navigation = useNavigation();
   const runAction = useAction();

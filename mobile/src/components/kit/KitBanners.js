@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useKit } from '../../hooks/stores.js';
-import { selectIsEditable } from '../../services/kit/kitSelectors.js';
+import { selectIsDirty, selectIsEditable } from '../../services/kit/kitSelectors.js';
 import { formatCount } from '../../utils/text.js';
 import { countValues } from '../../utils/values.js';
 import { Banner } from '../common/Banner.js';
@@ -16,11 +16,12 @@ export function KitBanners() {
   const name = useKit((kit) => kit.name);
   const isOnline = useKit((kit) => kit.isOnline);
   const lostCount = useKit((kit) => (selectIsEditable(kit) ? countValues(kit.lostEdits) : 0));
+  const hasDraft = useKit((kit) => selectIsDirty(kit) || countValues(kit.lostEdits) > 0);
 
   if (isOnline && lostCount === 0) return null;
   return (
     <Stack>
-      <OfflineBanner consequence="Read-only for now." />
+      <OfflineBanner consequence={hasDraft ? 'Your edits are kept.' : 'Kits are read-only.'} />
       {lostCount > 0 && (
         <Banner
           icon={History}
