@@ -19,7 +19,7 @@ import { createStageServices } from './stage/createStageServices.js';
 import { RecordStore } from './storage/RecordStore.js';
 import { ThrottledWriter } from './storage/ThrottledWriter.js';
 import { UserData } from './storage/UserData.js';
-import { TrainingService } from './training/TrainingService.js';
+import { createTrainingServices } from './training/createTrainingServices.js';
 
 /** Builds every service on the device parts that an entry point hands in. */
 export function createServices(device) {
@@ -89,7 +89,7 @@ export function createServices(device) {
   return {
     ...core,
     ...createStageServices(core),
-    training: new TrainingService(core),
+    ...createTrainingServices(core),
     ...createFirmwareServices(core),
     ...createAccountServices(core),
   };

@@ -1,18 +1,12 @@
-/** Sorts sessions newest first, as `{ session, isFirstOfDay }` in the phone's time zone. */
-export function listHistoryEntries(sessions) {
+export function sortNewestFirst(sessions) {
   return sessions
-    .map((session) => ({ session, date: new Date(session.startedAt) }))
-    .sort((first, second) => second.date.getTime() - first.date.getTime())
-    .map(({ session, date }, index, sorted) => ({
-      session,
-      isFirstOfDay: index === 0 || !isSameDay(date, sorted[index - 1].date),
-    }));
+    .map((session) => ({ session, startMs: Date.parse(session.startedAt) }))
+    .sort((first, second) => second.startMs - first.startMs)
+    .map(({ session }) => session);
 }
 
-function isSameDay(first, second) {
-  return (
-    first.getDate() === second.getDate() &&
-    first.getMonth() === second.getMonth() &&
-    first.getFullYear() === second.getFullYear()
-  );
+/** Whether the session at `index` starts a new date, in the phone's time zone. */
+export function isFirstOfDay(sortedSessions, index) {
+  const getDay = ({ startedAt }) => new Date(startedAt).toDateString();
+  return index === 0 || getDay(sortedSessions[index]) !== getDay(sortedSessions[index - 1]);
 }

@@ -1,8 +1,9 @@
 import History from 'lucide-react-native/icons/history';
 import { FlatList } from 'react-native';
+import { useStore } from 'zustand';
 import { featureColors, spacing } from '../../constants/theme.js';
-import { useUserData } from '../../hooks/stores.js';
-import { listHistoryEntries } from '../../utils/sessionHistory.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { isFirstOfDay } from '../../utils/sessionHistory.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Column, COLUMN_STYLE } from '../common/layout.js';
 import { UserDataGate } from '../common/UserDataGate.js';
@@ -11,14 +12,16 @@ import { ListHeading } from './ListHeading.js';
 
 /** Past sessions by date. `header` scrolls with them, and also shows while they load. */
 export function HistoryList({ header }) {
-  const sessionsById = useUserData(({ sessions }) => sessions.byId);
+  const { sessions } = useStore(useServices().trainingHistory.store);
   return (
     <FlatList
-      data={listHistoryEntries(Object.values(sessionsById))}
-      keyExtractor={({ session }) => session.id}
-      renderItem={({ item }) => <HistoryRow {...item} />}
+      data={sessions}
+      renderItem={({ item, index }) => (
+        <HistoryRow session={item} hasDate={isFirstOfDay(sessions, index)} />
+      )}
       initialNumToRender={5}
-      windowSize={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
       contentContainerStyle={COLUMN_STYLE}
       ListHeaderComponent={
         <Column $gap={spacing.lg}>
