@@ -4,6 +4,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useMediaItem } from '../hooks/stageStores.js';
 import { useAction } from '../hooks/useAction.js';
+import { useLayoutSize } from '../hooks/useLayoutSize.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
 export function ChartScreen({ route }) {
@@ -11,6 +12,7 @@ export function ChartScreen({ route }) {
   const { library } = useServices();
   const runAction = useAction();
   const { title, lastPage } = useMediaItem(chartId);
+  const { isShort } = useLayoutSize();
   useScreenAwake();
 
   return (
@@ -19,6 +21,7 @@ export function ChartScreen({ route }) {
       <ChartPager
         chartIds={[chartId]}
         initialPage={lastPage}
+        hasSideControls={isShort}
         onPageChange={(page) => runAction(() => library.setLastPage(chartId, page))}
       />
     </Screen>

@@ -12,6 +12,7 @@ import { SongStepper } from '../components/perform/SongStepper.js';
 import { colors, spacing } from '../constants/theme.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { usePerform } from '../hooks/stageStores.js';
+import { useLayoutSize } from '../hooks/useLayoutSize.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
 const LANDSCAPE_PANE_FRACTION = 0.46;
@@ -20,6 +21,7 @@ const LANDSCAPE_PANE_FRACTION = 0.46;
 export function PerformScreen({ navigation }) {
   const { performSession } = useServices();
   const { width, height } = useWindowDimensions();
+  const { isTablet, isShort } = useLayoutSize();
   const song = usePerform(({ songs, songIndex }) => songs[songIndex]);
   // A chart takes longer than a frame to open anyway, so the title and tempo do not wait for it.
   const chartSong = useDeferredValue(song);
@@ -45,7 +47,14 @@ export function PerformScreen({ navigation }) {
             </StepperBox>
           )}
         </View>
-        {hasChart && <ChartPager key={chartSong.id} hasTitle chartIds={chartSong.chartIds} />}
+        {hasChart && (
+          <ChartPager
+            key={chartSong.id}
+            hasTitle
+            hasSideControls={!isTablet || isShort}
+            chartIds={chartSong.chartIds}
+          />
+        )}
         {!hasChart && isLandscape && (
           <Fill>
             <EmptyState icon={FileMusic} color={colors.control} title="No chart for this song" />

@@ -1,17 +1,22 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
-import { colors, spacing } from '../../constants/theme.js';
 import { useMediaItem } from '../../hooks/stageStores.js';
 import { getAdjacentPosition } from '../../utils/chartPaging.js';
-import { IconButton } from '../common/IconButton.js';
-import { Fill, Row } from '../common/layout.js';
-import { Caption, Small } from '../common/typography.js';
+import { Fill } from '../common/layout.js';
 import { ChartDocument } from './ChartDocument.js';
+import { PageControls } from './PageControls.js';
 
-/** Pages through `chartIds` as one document. `hasTitle` names the current chart under it. */
-export function ChartPager({ chartIds, initialPage = 1, hasTitle = false, onPageChange }) {
+/**
+ * Pages through `chartIds` as one document. `hasTitle` names the current chart. `hasSideControls`
+ * gives the page the full height, for where height limits its size.
+ */
+export function ChartPager({
+  chartIds,
+  initialPage = 1,
+  hasTitle = false,
+  hasSideControls,
+  onPageChange,
+}) {
   const [position, setPosition] = useState({ chartIndex: 0, page: initialPage });
   const [pageCountsById, setPageCountsById] = useState({});
   const { chartIndex, page } = position;
@@ -34,7 +39,7 @@ export function ChartPager({ chartIds, initialPage = 1, hasTitle = false, onPage
   }
 
   return (
-    <Fill>
+    <Layout $isRow={hasSideControls}>
       <Fill>
         <ChartDocument
           key={chartId}
@@ -45,36 +50,18 @@ export function ChartPager({ chartIds, initialPage = 1, hasTitle = false, onPage
           onTurn={(direction) => moveTo(direction > 0 ? nextPosition : previousPosition)}
         />
       </Fill>
-      <PageBar>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous page"
-          disabled={!previousPosition}
-          onPress={() => moveTo(previousPosition)}
-        />
-        <Fill>
-          {hasTitle && (
-            <Caption numberOfLines={1} $isCentered>
-              {chart?.title}
-            </Caption>
-          )}
-          {pageCount !== 0 && (
-            <Small $color={colors.value} $isCentered>
-              {pageCount === null ? 'Opening…' : `Page ${page} of ${pageCount}`}
-            </Small>
-          )}
-        </Fill>
-        <IconButton
-          icon={ChevronRight}
-          label="Next page"
-          disabled={!nextPosition}
-          onPress={() => moveTo(nextPosition)}
-        />
-      </PageBar>
-    </Fill>
+      <PageControls
+        title={hasTitle ? chart?.title : null}
+        page={page}
+        pageCount={pageCount}
+        isVertical={hasSideControls}
+        onPrevious={previousPosition && (() => moveTo(previousPosition))}
+        onNext={nextPosition && (() => moveTo(nextPosition))}
+      />
+    </Layout>
   );
 }
 
-const PageBar = styled(Row)`
-  padding: ${spacing.sm}px ${spacing.md}px;
+const Layout = styled(Fill)`
+  flex-direction: ${({ $isRow }) => ($isRow ? 'row' : 'column')};
 `;

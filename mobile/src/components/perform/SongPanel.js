@@ -16,7 +16,10 @@ export function SongPanel({ song, isCompact }) {
   const { performSession } = useServices();
   const isClickOn = useSongClick(({ beatIndex }) => beatIndex !== null);
   return (
-    <ScrollView style={isCompact ? COMPACT_STYLE : null} contentContainerStyle={CONTENT_STYLE}>
+    <ScrollView
+      style={[PANEL_STYLE, isCompact && COMPACT_STYLE]}
+      contentContainerStyle={CONTENT_STYLE}
+    >
       <Row>
         <StageButton
           icon={isClickOn ? Square : Metronome}
@@ -31,8 +34,9 @@ export function SongPanel({ song, isCompact }) {
   );
 }
 
-const COMPACT_STYLE = { flexGrow: 0, maxHeight: 200 };
-const CONTENT_STYLE = { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm };
+const PANEL_STYLE = { marginBottom: spacing.sm };
+const COMPACT_STYLE = { flexGrow: 0, maxHeight: 192 };
+const CONTENT_STYLE = { gap: spacing.sm, paddingHorizontal: spacing.md };
 
 const Notes = styled(Body)`
   font-size: 18px;
