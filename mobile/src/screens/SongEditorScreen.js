@@ -1,4 +1,5 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
+import { styled } from 'styled-components/native';
 import { Banner } from '../components/common/Banner.js';
 import { Button } from '../components/common/Button.js';
 import { Column, Fill, Panes } from '../components/common/layout.js';
@@ -10,6 +11,7 @@ import { ChartsCard } from '../components/song/ChartsCard.js';
 import { ClickCard } from '../components/song/ClickCard.js';
 import { SongBasicsCard } from '../components/song/SongBasicsCard.js';
 import { useSongEditor } from '../components/song/useSongEditor.js';
+import { spacing } from '../constants/theme.js';
 import { useUserData } from '../hooks/stores.js';
 import { useLayoutSize } from '../hooks/useLayoutSize.js';
 
@@ -34,7 +36,7 @@ export function SongEditorScreen({ navigation, route }) {
   return (
     <Screen footer={!isTablet && saveButton}>
       <ScreenHeader title={songId ? 'Edit song' : 'New song'} overline={setlistName}>
-        {isTablet && saveButton}
+        {isTablet && <HeaderAction>{saveButton}</HeaderAction>}
       </ScreenHeader>
       <ScrollContent isWide={isTablet}>
         {setlistCount > 1 && (
@@ -46,7 +48,7 @@ export function SongEditorScreen({ navigation, route }) {
         <Panes>
           <Fill>
             <Column>
-              <SongBasicsCard draft={draft} />
+              <SongBasicsCard draft={draft} isNew={!songId} />
               {!isTablet && clickCard}
               <ChartsCard draft={draft} />
               <BackingTrackCard draft={draft} />
@@ -58,3 +60,7 @@ export function SongEditorScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const HeaderAction = styled.View`
+  margin-right: ${spacing.sm}px;
+`;

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow.js';
 import { TextField } from '../common/TextField.js';
 import { KitDialog } from './KitDialog.js';
 
-export function SongBasicsCard({ draft }) {
+export function SongBasicsCard({ draft, isNew }) {
   const dialogs = useDialogs();
   const title = useSongField(draft, 'title');
   const notes = useSongField(draft, 'notes');
@@ -26,6 +26,7 @@ export function SongBasicsCard({ draft }) {
         value={title.value}
         error={title.error}
         onChangeText={title.setValue}
+        autoFocus={isNew}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
