@@ -83,12 +83,13 @@ test('tempo and duration are clamped to their ranges', async ({ app }) => {
   await expect(app.getValueField('Duration')).toHaveValue('10 s');
 });
 
-test('an exercise needs at least one pad', async ({ app, page }) => {
+test('an exercise needs at least one pad', async ({ app }) => {
   await openExercise(app, 'Tempo check');
-  await app.getControl('Aux', 'checkbox').waitFor();
-  for (const pad of await page.getByRole('checkbox').all()) await pad.uncheck();
+  await app.tap('Clear');
   await expect(app.getText('Choose at least one pad.')).toBeVisible();
   await expect(app.getControl('Start')).toBeDisabled();
+  await app.tap('Snare', 'checkbox');
+  await expect(app.getControl('Start')).toBeEnabled();
 });
 
 test('a silent bar of Gap click hides the beat and still judges hits', async ({ app }) => {
