@@ -19,14 +19,9 @@ export function useResolveUnsavedEdits() {
   return useStableCallback(async () => {
     const kit = buffer.store.getState();
     if (!selectNeedsPrompt(kit)) return true;
-    const choice = await dialogs.choose({
-      title: 'Keep your changes?',
-      message: `${kit.name} has ${formatCount(selectEditCount(kit), 'unsaved change')}.`,
-      choices: [
-        { label: 'Save', value: 'save', variant: 'primary' },
-        { label: 'Discard', value: 'discard', variant: 'danger' },
-      ],
-    });
+    const choice = await dialogs.askToSave(
+      `${kit.name} has ${formatCount(selectEditCount(kit), 'unsaved change')}.`,
+    );
     if (!choice) return false;
     return runAction(() =>
       choice === 'save' ? slots.saveKit(kit.slot) : slots.discardEdits(kit.slot),

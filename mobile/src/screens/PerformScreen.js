@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ChartPager } from '../components/chart/ChartPager.js';
 import { EmptyState } from '../components/common/EmptyState.js';
-import { Column, Fill } from '../components/common/layout.js';
+import { Column, Fill, FILL_STYLE } from '../components/common/layout.js';
 import { Screen } from '../components/common/Screen.js';
 import { SongHeading } from '../components/perform/SongHeading.js';
 import { SongPanel } from '../components/perform/SongPanel.js';
@@ -64,8 +64,6 @@ export function PerformScreen({ navigation }) {
     </Screen>
   );
 }
-
-const FILL_STYLE = { flex: 1 };
 
 const Layout = styled(Fill)`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};

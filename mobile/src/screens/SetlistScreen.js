@@ -1,6 +1,7 @@
 import Music from 'lucide-react-native/icons/music';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
+import { GROW_STYLE } from '../components/common/layout.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
@@ -56,5 +57,4 @@ export function SetlistScreen({ route }) {
 }
 
 const TOOLBAR_STYLE = { paddingHorizontal: spacing.md, paddingBottom: spacing.gap };
-const GROW_STYLE = { flexGrow: 1 };
 const STRETCH_STYLE = { alignSelf: 'stretch' };

@@ -1,17 +1,15 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { styled } from 'styled-components/native';
 import { Banner } from '../components/common/Banner.js';
 import { Button } from '../components/common/Button.js';
 import { Column, Fill, Panes } from '../components/common/layout.js';
 import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { HeaderButtons, ScreenHeader } from '../components/common/ScreenHeader.js';
 import { ScrollContent } from '../components/common/ScrollContent.js';
 import { BackingTrackCard } from '../components/song/BackingTrackCard.js';
 import { ChartsCard } from '../components/song/ChartsCard.js';
 import { ClickCard } from '../components/song/ClickCard.js';
 import { SongBasicsCard } from '../components/song/SongBasicsCard.js';
 import { useSongEditor } from '../components/song/useSongEditor.js';
-import { spacing } from '../constants/theme.js';
 import { useUserData } from '../hooks/stores.js';
 import { useLayoutSize } from '../hooks/useLayoutSize.js';
 
@@ -36,7 +34,7 @@ export function SongEditorScreen({ navigation, route }) {
   return (
     <Screen footer={!isTablet && saveButton}>
       <ScreenHeader title={songId ? 'Edit song' : 'New song'} overline={setlistName}>
-        {isTablet && <HeaderAction>{saveButton}</HeaderAction>}
+        {isTablet && <HeaderButtons>{saveButton}</HeaderButtons>}
       </ScreenHeader>
       <ScrollContent isWide={isTablet}>
         {setlistCount > 1 && (
@@ -60,7 +58,3 @@ export function SongEditorScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const HeaderAction = styled.View`
-  margin-right: ${spacing.sm}px;
-`;

@@ -1,7 +1,7 @@
 import { css, styled } from 'styled-components/native';
 import { colors, radii, spacing } from '../../constants/theme.js';
 import { Fill } from './layout.js';
-import { Overline } from './typography.js';
+import { SectionHeading } from './typography.js';
 
 /** A glass panel with an optional gold `title`, and an `accessory` control beside it. */
 export function Card({ title, accessory, children, ...props }) {
@@ -10,9 +10,7 @@ export function Card({ title, accessory, children, ...props }) {
       {title && (
         <Heading $hasAccessory={Boolean(accessory)}>
           <Fill>
-            <Overline role="heading" aria-level={2} $color={colors.accent}>
-              {title}
-            </Overline>
+            <SectionHeading>{title}</SectionHeading>
           </Fill>
           {accessory}
         </Heading>

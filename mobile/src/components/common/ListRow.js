@@ -7,9 +7,9 @@ import { Touchable } from './Touchable.js';
 import { Caption, Strong } from './typography.js';
 
 /** A tappable glass row. `detail` sits inside the tap target, and `children` (buttons) beside it. */
-export function ListRow({ icon, color, title, subtitle, detail, children, ...pressProps }) {
+export function ListRow({ icon, color, title, subtitle, detail, style, children, ...pressProps }) {
   return (
-    <Surface>
+    <Surface style={style}>
       <Target {...pressProps}>
         {icon && <IconDisc icon={icon} color={color} />}
         <Fill>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { colors, spacing } from '../../constants/theme.js';
+import { FILL_STYLE } from './layout.js';
 
 /**
  * The frame of every screen: gradient, safe areas, keyboard avoidance and an optional `footer` bar.
@@ -27,8 +28,6 @@ export function Screen({ footer, isTab = false, children }) {
     </LinearGradient>
   );
 }
-
-const FILL_STYLE = { flex: 1 };
 
 const FooterBar = styled.View`
   border-top-width: 1px;

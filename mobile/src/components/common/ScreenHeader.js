@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { styled } from 'styled-components/native';
 import { spacing } from '../../constants/theme.js';
 import { IconButton } from './IconButton.js';
-import { Fill } from './layout.js';
+import { Fill, Row } from './layout.js';
 import { Headline, Overline, Title } from './typography.js';
 
 /** A longer title is set smaller, so that it fits beside the actions on a narrow phone. */
@@ -43,4 +43,9 @@ const Bar = styled.View`
   gap: ${spacing.xs}px;
   min-height: 68px;
   padding: ${spacing.sm}px ${({ $isRoot }) => ($isRoot ? spacing.md : spacing.sm)}px;
+`;
+
+/** Wraps filled buttons among a header's `children`, to line them up with the content below. */
+export const HeaderButtons = styled(Row)`
+  margin-right: ${spacing.sm}px;
 `;

@@ -30,6 +30,9 @@ export const Panes = styled.View`
 /** Takes the remaining space of its row or column. */
 export const FILL_STYLE = { flex: 1 };
 
+/** Adds the remaining space to the size of its content. */
+export const GROW_STYLE = { flexGrow: 1 };
+
 export const Fill = styled.View`
   flex: 1;
 `;

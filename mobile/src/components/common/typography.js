@@ -28,3 +28,7 @@ export const Overline = createTextStyle({
   color: colors.textMuted,
   isUppercase: true,
 });
+
+export const SectionHeading = styled(Overline).attrs({ role: 'heading', 'aria-level': 2 })`
+  color: ${colors.accent};
+`;

@@ -2,13 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
 import { MODULE_MODEL } from '../../constants/module.js';
-import { colors } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useConnection, useDiscovery } from '../../hooks/stores.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
-import { Caption, Overline } from '../common/typography.js';
+import { Caption, SectionHeading } from '../common/typography.js';
 import { ModuleRow } from './ModuleRow.js';
 
 /** Scans while its screen has focus, and connects to the module that is tapped. */
@@ -51,7 +50,7 @@ export function ModuleList({ onConnected }) {
           <Button variant="link" label="Search again" onPress={() => discovery.startScan()} />
         </Banner>
       )}
-      {modules.length > 0 && <Overline $color={colors.accent}>Nearby modules</Overline>}
+      {modules.length > 0 && <SectionHeading>Nearby modules</SectionHeading>}
       {modules.map((module) => (
         <ModuleRow
           key={module.id}

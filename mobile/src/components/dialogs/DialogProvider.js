@@ -7,6 +7,11 @@ import { DialogModal } from './DialogModal.js';
 import { MenuDialog } from './MenuDialog.js';
 import { TextDialog } from './TextDialog.js';
 
+const SAVE_CHOICES = [
+  { label: 'Save', value: 'save', variant: 'primary' },
+  { label: 'Discard', value: 'discard', variant: 'danger' },
+];
+
 /** Hosts every dialog in one modal, because iOS cannot present one while another is closing. */
 export function DialogProvider({ children }) {
   const [dialogs] = useState(createDialogs);
@@ -45,7 +50,9 @@ function createDialogs() {
   return {
     store,
     open,
-    choose: (props) => open(ChoiceDialog, props),
+    /** Resolves to `save` or `discard`. */
+    askToSave: (message) =>
+      open(ChoiceDialog, { title: 'Keep your changes?', message, choices: SAVE_CHOICES }),
     promptText: (props) => open(TextDialog, props),
     confirm: ({ confirmLabel, variant = 'danger', ...props }) =>
       open(ChoiceDialog, { ...props, choices: [{ label: confirmLabel, value: true, variant }] }),

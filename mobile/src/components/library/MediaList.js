@@ -1,7 +1,8 @@
 import { SectionList } from 'react-native';
 import { styled } from 'styled-components/native';
-import { colors, spacing } from '../../constants/theme.js';
-import { Caption, Overline } from '../common/typography.js';
+import { spacing } from '../../constants/theme.js';
+import { FILL_STYLE } from '../common/layout.js';
+import { Caption, SectionHeading } from '../common/typography.js';
 import { MediaRow } from './MediaRow.js';
 
 /** `sections` are `{ title, emptyText, data }`, where `data` holds media items. */
@@ -13,7 +14,7 @@ export function MediaList({ sections }) {
       renderSectionHeader={renderHeader}
       stickySectionHeadersEnabled={false}
       windowSize={5}
-      style={LIST_STYLE}
+      style={FILL_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     />
   );
@@ -30,15 +31,12 @@ function renderItem({ item }) {
 function renderHeader({ section }) {
   return (
     <Header>
-      <Overline role="heading" aria-level={2} $color={colors.accent}>
-        {section.title}
-      </Overline>
+      <SectionHeading>{section.title}</SectionHeading>
       {section.data.length === 0 && <Caption>{section.emptyText}</Caption>}
     </Header>
   );
 }
 
-const LIST_STYLE = { flex: 1 };
 const CONTENT_STYLE = { paddingHorizontal: spacing.md, paddingBottom: spacing.sm };
 
 const Cell = styled.View`

@@ -3,7 +3,7 @@ import { PADS_BY_ID } from '../../constants/pads.js';
 import { COMPRESSOR_PRESETS, EQ_PRESETS } from '../../constants/tonePresets.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { Card } from '../common/Card.js';
-import { Column, Panes } from '../common/layout.js';
+import { Column, GROW_STYLE, Panes } from '../common/layout.js';
 import { Segments } from '../common/Segments.js';
 import { ParameterToggle } from '../controls/ParameterToggle.js';
 import { CompressorEditor } from '../tone/CompressorEditor.js';
@@ -79,5 +79,4 @@ export function PadEditor({ padId }) {
   );
 }
 
-const GROW_STYLE = { flexGrow: 1 };
 const PANE_STYLE = { flexBasis: '45%', flexGrow: 1, flexShrink: 1 };

@@ -1,5 +1,6 @@
 import { colors, sizes } from '../../constants/theme.js';
 import { DenseList } from '../common/DenseList.js';
+import { FILL_STYLE } from '../common/layout.js';
 import { SelectableRow } from '../common/SelectableRow.js';
 import { Body } from '../common/typography.js';
 import { DialogFrame } from '../dialogs/DialogFrame.js';
@@ -16,7 +17,7 @@ export function RecordDialog({ title, icon: Icon, records, emptyText, onClose })
         renderRow={(record) => (
           <SelectableRow onPress={() => onClose(record.id)}>
             <Icon size={sizes.icon} color={colors.primaryText} />
-            <Body numberOfLines={1} ellipsizeMode="middle" style={TITLE_STYLE}>
+            <Body numberOfLines={1} ellipsizeMode="middle" style={FILL_STYLE}>
               {record.title}
             </Body>
           </SelectableRow>
@@ -25,5 +26,3 @@ export function RecordDialog({ title, icon: Icon, records, emptyText, onClose })
     </DialogFrame>
   );
 }
-
-const TITLE_STYLE = { flex: 1 };

@@ -10,6 +10,7 @@ import { formatCount } from '../../utils/text.js';
 import { sortByText } from '../../utils/titles.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { IconButton } from '../common/IconButton.js';
+import { GROW_STYLE } from '../common/layout.js';
 import { ListRow } from '../common/ListRow.js';
 
 /** Every setlist by name. `actions` is the result of useSetlistActions. */
@@ -37,6 +38,7 @@ export function SetlistGrid({ actions }) {
         color={featureColors.stage}
         title={setlist.name}
         subtitle={formatCount(listSongs(setlist, songsById).length, 'song')}
+        style={GROW_STYLE}
         onPress={() => actions.openSetlist(setlist.id)}
       >
         <IconButton

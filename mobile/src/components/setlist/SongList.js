@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { COLUMN_STYLE } from '../common/layout.js';
+import { COLUMN_STYLE, FILL_STYLE } from '../common/layout.js';
 import { SongRow } from './SongRow.js';
 
 const PLATFORM_PROPS = Platform.select({
@@ -53,5 +53,4 @@ function toRow(song, index, songs) {
   return { song, index, previousSong: songs[index - 1], nextSong: songs[index + 1] };
 }
 
-const FILL_STYLE = { flex: 1 };
 const CONTENT_STYLE = { ...COLUMN_STYLE, maxWidth: '100%' };

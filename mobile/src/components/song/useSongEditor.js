@@ -34,14 +34,7 @@ export function useSongEditor({ setlistId, songId }) {
     commitPendingInput();
     if (!draft.isDirty) return;
     event.preventDefault();
-    const choice = await dialogs.choose({
-      title: 'Keep your changes?',
-      message: 'This song has unsaved changes.',
-      choices: [
-        { label: 'Save', value: 'save', variant: 'primary' },
-        { label: 'Discard', value: 'discard', variant: 'danger' },
-      ],
-    });
+    const choice = await dialogs.askToSave('This song has unsaved changes.');
     const canLeave = choice === 'save' ? await saveSong() : choice === 'discard';
     if (canLeave) navigation.dispatch(event.data.action);
   });

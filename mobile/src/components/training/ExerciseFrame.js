@@ -1,10 +1,7 @@
-import { styled } from 'styled-components/native';
 import { EXERCISES_BY_ID } from '../../constants/exercises.js';
-import { spacing } from '../../constants/theme.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
-import { Row } from '../common/layout.js';
 import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
+import { HeaderButtons, ScreenHeader } from '../common/ScreenHeader.js';
 import { ScrollContent } from '../common/ScrollContent.js';
 import { OfflineBanner } from '../connect/OfflineBanner.js';
 
@@ -20,17 +17,12 @@ export function ExerciseFrame({
   return (
     <Screen footer={!isTablet && actions}>
       <ScreenHeader title={EXERCISES_BY_ID[exerciseId].name} overline={overline}>
-        {isTablet && <HeaderActions>{actions}</HeaderActions>}
+        {isTablet && <HeaderButtons>{actions}</HeaderButtons>}
       </ScreenHeader>
-      {/* Focusable, so that a keyboard can scroll a report, which has no controls. */}
-      <ScrollContent isWide tabIndex={0}>
+      <ScrollContent isWide>
         {needsModule && <OfflineBanner consequence="Exercises need its click and pads." />}
         {children}
       </ScrollContent>
     </Screen>
   );
 }
-
-const HeaderActions = styled(Row)`
-  margin-right: ${spacing.sm}px;
-`;

@@ -3,14 +3,14 @@ import { EXERCISES } from '../../constants/exercises.js';
 import { spacing } from '../../constants/theme.js';
 import { Column } from '../common/layout.js';
 import { ListRow } from '../common/ListRow.js';
+import { SectionHeading } from '../common/typography.js';
 import { EXERCISE_ICONS } from './exerciseIcons.js';
-import { ListHeading } from './ListHeading.js';
 
 export function ExerciseList() {
   const navigation = useNavigation();
   return (
     <Column $gap={spacing.sm}>
-      <ListHeading>Exercises</ListHeading>
+      <SectionHeading>Exercises</SectionHeading>
       {EXERCISES.map(({ id, name, summary }) => (
         <ListRow
           key={id}

@@ -6,9 +6,9 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { isFirstOfDay } from '../../utils/sessionHistory.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Column, COLUMN_STYLE } from '../common/layout.js';
+import { SectionHeading } from '../common/typography.js';
 import { UserDataGate } from '../common/UserDataGate.js';
 import { HistoryRow } from './HistoryRow.js';
-import { ListHeading } from './ListHeading.js';
 
 /** Past sessions by date. `header` scrolls with them, and also shows while they load. */
 export function HistoryList({ header }) {
@@ -26,7 +26,7 @@ export function HistoryList({ header }) {
       ListHeaderComponent={
         <Column $gap={spacing.lg}>
           {header}
-          <ListHeading>History</ListHeading>
+          <SectionHeading>History</SectionHeading>
         </Column>
       }
       ListEmptyComponent={

@@ -3,10 +3,8 @@ import { styled } from 'styled-components/native';
 import { EXERCISES_BY_ID } from '../../constants/exercises.js';
 import { colors, spacing } from '../../constants/theme.js';
 import { formatDate, formatDuration, formatTimeOfDay } from '../../utils/format.js';
-import { glassSurface } from '../common/Card.js';
-import { Fill } from '../common/layout.js';
-import { Touchable } from '../common/Touchable.js';
-import { Caption, Small, Strong, Title } from '../common/typography.js';
+import { ListRow } from '../common/ListRow.js';
+import { Small, Title } from '../common/typography.js';
 
 export function HistoryRow({ session, hasDate }) {
   const navigation = useNavigation();
@@ -20,29 +18,20 @@ export function HistoryRow({ session, hasDate }) {
           {formatDate(startedAt)}
         </DateHeading>
       )}
-      <Surface
+      <ListRow
         aria-label={`Score ${score}, ${name}, ${details}`}
+        title={name}
+        subtitle={details}
+        detail={<Title $color={colors.value}>{score}</Title>}
+        style={ROW_STYLE}
         onPress={() => navigation.navigate('PastSession', { sessionId: id })}
-      >
-        <Fill>
-          <Strong>{name}</Strong>
-          <Caption>{details}</Caption>
-        </Fill>
-        <Title $color={colors.value}>{score}</Title>
-      </Surface>
+      />
     </>
   );
 }
 
+const ROW_STYLE = { marginTop: spacing.sm };
+
 const DateHeading = styled(Small)`
   margin-top: ${spacing.gap}px;
-`;
-
-const Surface = styled(Touchable)`
-  ${glassSurface}
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.gap}px;
-  margin-top: ${spacing.sm}px;
-  padding: ${spacing.gap}px ${spacing.md}px;
 `;
