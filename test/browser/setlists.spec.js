@@ -1,5 +1,12 @@
 import { expect, test } from './support/fixtures.js';
-import { createChartFile, createTrackFile, getDrawnPage, importFiles } from './support/library.js';
+import {
+  createChartFile,
+  createFile,
+  createTrackFile,
+  getDrawnPage,
+  importFiles,
+  pickFiles,
+} from './support/library.js';
 import { seedSetlist } from './support/records.js';
 import { getSongRows, openSetlist, tapMenuItems } from './support/stage.js';
 
@@ -58,6 +65,24 @@ test('a song built in the editor survives a reload, with its files', async ({ ap
   ];
   for (const text of expectedTexts) await expect(app.getText(text)).toBeVisible();
   await expect(getDrawnPage(app, 'Intro', 1)).toBeVisible();
+});
+
+test.describe('in a song’s chart dialog', () => {
+  test.beforeEach(async ({ app }) => {
+    await openThreeSongs(app);
+    await app.tap(/^1\. Alpha/);
+    await app.tap('Add chart');
+  });
+
+  test('an imported chart is added to the song', async ({ app }) => {
+    await pickFiles(app, createChartFile('Coda'));
+    await expect(app.getControl('Remove Coda')).toBeVisible();
+  });
+
+  test('a refused file gets its message', async ({ app, page }) => {
+    await pickFiles(app, createFile('Lyrics.docx', 'PK'));
+    await expect(page.getByRole('dialog')).toContainText('is not a supported type');
+  });
 });
 
 test('songs are reordered by a drag and by the menu', async ({ app }) => {

@@ -15,12 +15,17 @@ export function createTrackFile(title, durationSec) {
   return createFile(`${title}.wav`, createWav(durationSec));
 }
 
-/** Opens the Library tab, picks `files` (from `createFile`, or paths) and waits for the import. */
-export async function importFiles(app, ...files) {
-  await app.tap('Library', 'tab');
+/** Taps Import and picks `files`, which come from `createFile` or are paths. */
+export async function pickFiles(app, ...files) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Import')]);
   await app.getControl('Importing…').waitFor();
   await chooser.setFiles(files);
+}
+
+/** Opens the Library tab, picks `files` and waits for the import. */
+export async function importFiles(app, ...files) {
+  await app.tap('Library', 'tab');
+  await pickFiles(app, ...files);
   await app.getControl('Import').waitFor();
 }
 

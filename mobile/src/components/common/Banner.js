@@ -10,10 +10,10 @@ const TONES = {
 };
 
 /** A message that stays while its cause does. `children` are its buttons. */
-export function Banner({ icon: Icon, message, tone = 'warning', children }) {
+export function Banner({ icon: Icon, message, tone = 'warning', style, children }) {
   const { color, border, background } = TONES[tone];
   return (
-    <Box role="status" $border={border} $background={background}>
+    <Box role="status" $border={border} $background={background} style={style}>
       <Message $buttonCount={Children.toArray(children).length}>
         <Icon size={sizes.icon} color={color} />
         <Fill>

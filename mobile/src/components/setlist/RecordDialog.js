@@ -5,10 +5,22 @@ import { SelectableRow } from '../common/SelectableRow.js';
 import { Body } from '../common/typography.js';
 import { DialogFrame } from '../dialogs/DialogFrame.js';
 
-/** Picks a song or media item from `records` by its title, and closes with its id. */
-export function RecordDialog({ title, icon: Icon, records, emptyText, onClose }) {
+/**
+ * Picks a song or media item from `records` by its title, and closes with its id.
+ * `children` go above the list.
+ */
+export function RecordDialog({
+  title,
+  icon: Icon,
+  records,
+  emptyText,
+  actions,
+  onClose,
+  children,
+}) {
   return (
-    <DialogFrame hasList title={title} onClose={onClose}>
+    <DialogFrame hasList title={title} actions={actions} onClose={onClose}>
+      {children}
       <DenseList
         items={records}
         anchorIndex={0}

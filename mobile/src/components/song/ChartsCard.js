@@ -1,24 +1,21 @@
-import FileMusic from 'lucide-react-native/icons/file-music';
 import { useDialogs } from '../../contexts/DialogContext.js';
-import { useMediaItems, useSongField } from '../../hooks/stageStores.js';
+import { useSongField } from '../../hooks/stageStores.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { FieldError } from '../common/FieldError.js';
 import { Caption } from '../common/typography.js';
-import { RecordDialog } from '../setlist/RecordDialog.js';
 import { AttachmentRow } from './AttachmentRow.js';
+import { MediaDialog } from './MediaDialog.js';
 
 export function ChartsCard({ draft }) {
   const dialogs = useDialogs();
   const { value: chartIds, error } = useSongField(draft, 'chartIds');
-  const charts = useMediaItems('pdf');
 
   async function addChart() {
-    const chartId = await dialogs.open(RecordDialog, {
+    const chartId = await dialogs.open(MediaDialog, {
       title: 'Add chart',
-      icon: FileMusic,
-      records: charts.filter(({ id }) => !chartIds.includes(id)),
-      emptyText: 'There is no chart to add. Import PDFs in the Library first.',
+      kind: 'pdf',
+      excludedIds: chartIds,
     });
     if (chartId) draft.addChart(chartId);
   }

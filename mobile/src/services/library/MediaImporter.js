@@ -81,7 +81,7 @@ export class MediaImporter {
       return item;
     } catch (error) {
       await Promise.allSettled([files.removeFile(localUri), files.removePickedFile(uri)]);
-      throw error instanceof AppError ? error : createImportError('storageFull', name, error);
+      throw error instanceof AppError ? error : createImportError('copyFailed', name, error);
     }
   }
 

@@ -5,7 +5,8 @@ const CAUSES = {
   unsupportedType: 'is not a supported type. Import a PDF, MP3, WAV or M4A file.',
   emptyFile: 'is empty. Download or export it again.',
   fileTooLarge: `is too large. The limit is ${MAX_MEDIA_BYTES / 1024 / 1024} MB a file.`,
-  storageFull: 'could not be saved. This phone’s storage may be full: free some up and try again.',
+  copyFailed:
+    'could not be copied. Check that it has downloaded and that this phone’s storage is not full.',
 };
 
 export function createImportError(code, fileName, cause) {
@@ -26,8 +27,7 @@ export function createSignatureError(fileName, extension) {
 export function createPickerError(cause) {
   return new AppError('The file picker failed', {
     code: 'pickerFailed',
-    userMessage:
-      'The file could not be copied. Check that it has downloaded and that this phone’s storage is not full.',
+    userMessage: `The file ${CAUSES.copyFailed}`,
     cause,
   });
 }
