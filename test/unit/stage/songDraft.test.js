@@ -11,6 +11,19 @@ test('a draft is dirty only while it differs from the song', () => {
   assert.equal(draft.isDirty, false);
 });
 
+test('a saved draft is clean', async () => {
+  const draft = new SongDraft(createSong());
+  draft.setField('notes', 'Brushes');
+  await draft.save(async () => {});
+  assert.equal(draft.isDirty, false);
+});
+
+test('an edit made during a save leaves the draft dirty', async () => {
+  const draft = new SongDraft(createSong());
+  await draft.save(async () => draft.setField('notes', 'Brushes'));
+  assert.equal(draft.isDirty, true);
+});
+
 const INVALID_TEXTS = [
   ['a blank title', 'title', ' ', /Type a title/],
   ['a title of 121 characters', 'title', 'a'.repeat(121), /at most 120/],

@@ -23,10 +23,7 @@ export function useSongEditor({ setlistId, songId }) {
 
   /** Resolves to whether the song was valid and has been stored. */
   function saveSong() {
-    return runAction(async () => {
-      await setlists.saveSong(setlistId, draft.toValidSong());
-      draft.markSaved();
-    });
+    return runAction(() => draft.save((song) => setlists.saveSong(setlistId, song)));
   }
 
   const handleBeforeRemove = useStableCallback(async (event) => {

@@ -22,8 +22,11 @@ export class SongDraft {
     return JSON.stringify(this.#song) !== JSON.stringify(this.#originalSong);
   }
 
-  markSaved() {
-    this.#originalSong = this.#song;
+  /** Passes the valid song to `storeSong`. An edit made while that runs stays unsaved. */
+  async save(storeSong) {
+    const song = this.#song;
+    await storeSong(this.toValidSong());
+    this.#originalSong = song;
   }
 
   setField(field, value) {
