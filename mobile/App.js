@@ -43,19 +43,11 @@ export function App({ device }) {
 }
 
 /**
- * Android remounts App in the same runtime when it recreates the activity. The services are built
- * and loaded only once, because a second set would compete with the first for the module.
+ * Android remounts App in the same runtime when it recreates the activity. A second set of services
+ * would compete with the first for the module.
  */
 function getServices(device) {
-  if (!servicesByDevice.has(device)) {
-    const services = createServices(device);
-    let isLoaded = false;
-    const loadStoredData = async () => {
-      if (!isLoaded) await services.loadStoredData();
-      isLoaded = true;
-    };
-    servicesByDevice.set(device, { ...services, loadStoredData });
-  }
+  if (!servicesByDevice.has(device)) servicesByDevice.set(device, createServices(device));
   return servicesByDevice.get(device);
 }
 

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { phone } from './support/nativeBle.js';
 import { emitPdfMessage } from './support/nativePdf.js';
-import { advanceTime, renderConnectedPhoneApp } from './support/phoneApp.js';
+import { advanceTime, recreateActivity, renderConnectedPhoneApp } from './support/phoneApp.js';
 
 /** Presses the last match, which is in front. A query by role takes seconds on these screens. */
 async function pressText(text) {
@@ -35,16 +35,23 @@ async function createSong() {
   await pressText('Save');
 }
 
-test('a song with an imported chart is performed on the phone adapters', async () => {
+beforeEach(async () => {
   await renderConnectedPhoneApp();
   await importChart();
   await createSong();
-
   await pressText('Perform');
   await advanceTime(100);
+});
+
+test('a song with an imported chart is performed on the phone adapters', () => {
   emitPdfMessage('loadComplete|3|595|842|[]');
 
   expect(screen.getByText('Page 1 of 3')).toBeOnTheScreen();
   expect(phone.module.flash.activeSlot).toBe(2);
   expect(phone.module.click).toMatchObject({ isOn: true, tempoBpm: 96 });
+});
+
+test('a recreated activity ends the performance', async () => {
+  await recreateActivity();
+  expect(phone.module.click.isOn).toBe(false);
 });

@@ -1,5 +1,5 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ChartPager } from '../components/chart/ChartPager.js';
@@ -13,12 +13,13 @@ import { colors, spacing } from '../constants/theme.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { usePerform } from '../hooks/stageStores.js';
 import { useLayoutSize } from '../hooks/useLayoutSize.js';
+import { useOnLeave } from '../hooks/useOnLeave.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
 const LANDSCAPE_PANE_FRACTION = 0.46;
 
 /** The chart is under the song in portrait, and beside it at full height in landscape. */
-export function PerformScreen({ navigation }) {
+export function PerformScreen() {
   const { performSession } = useServices();
   const { width, height } = useWindowDimensions();
   const { isTablet, isShort } = useLayoutSize();
@@ -30,10 +31,7 @@ export function PerformScreen({ navigation }) {
   const isCompact = hasChart && !isLandscape;
   const paneWidth = isLandscape ? width * LANDSCAPE_PANE_FRACTION : width;
   useScreenAwake();
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => performSession.end()),
-    [navigation, performSession],
-  );
+  useOnLeave(() => performSession.end());
 
   return (
     <Screen footer={!isLandscape && <SongStepper />}>

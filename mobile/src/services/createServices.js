@@ -45,10 +45,14 @@ export function createServices(device) {
   const padClipboard = new PadClipboard({ buffer, editor });
   const sounds = new SoundService({ link, editor, preferences, clock });
 
-  /** Reads what the first screens need. It rejects if storage fails, and can be called again. */
+  let isLoaded = false;
+
+  /** Reads what the first screens need, once. It rejects if storage fails, and can be retried. */
   async function loadStoredData() {
+    if (isLoaded) return;
     await Promise.all([preferences.load(), connection.load(), catalog.load(), drafts.load()]);
     await kitCache.load();
+    isLoaded = true;
   }
 
   /** Android pauses timers in the background, so nothing may be left waiting on one. */
