@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { runExpo, WORKER_FLAGS } from 'lugtone-dev/server/expoCli.js';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
@@ -32,18 +32,21 @@ async function listBundledSources(entryFile, platform) {
   }
 }
 
-for (const platform of ['android', 'ios']) {
-  test(`the ${platform} bundle has the Bluetooth adapter and no development code`, async () => {
-    const sources = await listBundledSources('mobile/index.js', platform);
-    assert.ok(sources.includes('/mobile/src/device/ble/BleRadio.js'));
-    assert.deepEqual(
-      sources.filter((source) => /^\/(dev|test|bench)\//.test(source)),
-      [],
-    );
-  });
-}
+// Two at a time, because much of a build runs on one thread.
+describe('production bundles', { concurrency: 2 }, () => {
+  for (const platform of ['android', 'ios']) {
+    test(`the ${platform} bundle has the Bluetooth adapter and no development code`, async () => {
+      const sources = await listBundledSources('mobile/index.js', platform);
+      assert.ok(sources.includes('/mobile/src/device/ble/BleRadio.js'));
+      assert.deepEqual(
+        sources.filter((source) => /^\/(dev|test|bench)\//.test(source)),
+        [],
+      );
+    });
+  }
 
-test('the dev:phone entry bundles with the virtual radio', async () => {
-  const sources = await listBundledSources('dev/phone/index.js', 'android');
-  assert.ok(sources.includes('/dev/radio/VirtualRadio.js'));
+  test('the dev:phone entry bundles with the virtual radio', async () => {
+    const sources = await listBundledSources('dev/phone/index.js', 'android');
+    assert.ok(sources.includes('/dev/radio/VirtualRadio.js'));
+  });
 });
