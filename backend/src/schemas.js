@@ -118,10 +118,10 @@ export const BackupSchema = v.object({
   media: createCollectionSchema(MEDIA_FIELDS),
 });
 
-/** The minimal response to an upload. A 1.0.0 server reports no missing files. */
+/** The minimal response to an upload. */
 export const MediaStateSchema = v.object({
   media: BackupSchema.entries.media,
-  missingFileHashes: v.optional(v.array(Sha256Schema), []),
+  missingFileHashes: v.array(Sha256Schema),
 });
 
 /** The response to a correct sign-in code. */

@@ -4,7 +4,7 @@ export function createBackendEnv({ storage, mailCatcher, publicUrl }) {
     DATABASE_URL: storage.databaseUrl,
     FILES_DIR: storage.filesDirectory,
     SMTP_URL: mailCatcher.url,
-    MAIL_FROM: 'Lugtone <no-reply@lugtone.test>',
+    MAIL_FROM: 'Lugtone <support@lugtone.test>',
     PUBLIC_URL: publicUrl,
   };
 }

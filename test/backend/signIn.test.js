@@ -18,7 +18,7 @@ test('a code is mailed over SMTP to the address, from MAIL_FROM', async () => {
   const response = await api.postSession({ email: "o'brien+kit@example.com" });
   const [{ from, to, text }] = mailCatcher.messages;
   assert.equal(response.status, 202);
-  assert.deepEqual([from, to], ['no-reply@lugtone.test', ["o'brien+kit@example.com"]]);
+  assert.deepEqual([from, to], ['support@lugtone.test', ["o'brien+kit@example.com"]]);
   assert.match(text, /code is \d{6}\n/);
 });
 

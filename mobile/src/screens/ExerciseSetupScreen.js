@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { CardColumns } from '../components/common/CardColumns.js';
 import { Column } from '../components/common/layout.js';
 import { Body } from '../components/common/typography.js';
-import { CardColumns } from '../components/training/CardColumns.js';
 import { ExerciseFrame } from '../components/training/ExerciseFrame.js';
 import { PadsCard } from '../components/training/PadsCard.js';
 import { SettingsCard } from '../components/training/SettingsCard.js';

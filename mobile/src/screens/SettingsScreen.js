@@ -1,3 +1,4 @@
+import { CardColumns } from '../components/common/CardColumns.js';
 import { Column } from '../components/common/layout.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
@@ -6,7 +7,6 @@ import { Caption } from '../components/common/typography.js';
 import { AccountSection } from '../components/settings/AccountSection.js';
 import { AppCard } from '../components/settings/AppCard.js';
 import { ModuleCard } from '../components/settings/ModuleCard.js';
-import { CardColumns } from '../components/training/CardColumns.js';
 import { useServices } from '../contexts/ServicesContext.js';
 
 export function SettingsScreen() {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../utils/AppError.js';
+import { AppError, getUserMessage } from '../utils/AppError.js';
 
 const DURATIONS_MS = { info: 3000, error: 7000 };
 
@@ -21,7 +21,7 @@ export class NoticeService {
 
   showError = (error) => {
     if (!(error instanceof AppError)) console.error(error);
-    const message = error.userMessage ?? 'Something went wrong. Try again.';
+    const message = getUserMessage(error);
     this.#show({ message, tone: 'error', code: error.code });
   };
 

@@ -7,3 +7,8 @@ export class AppError extends Error {
     this.userMessage = userMessage;
   }
 }
+
+/** What to tell the user about any error, expected or not. */
+export function getUserMessage(error) {
+  return error.userMessage ?? 'Something went wrong. Try again.';
+}

@@ -2,9 +2,9 @@ import { colors } from '../../constants/theme.js';
 import { useFirmwareCheck, useInstallation } from '../../hooks/firmwareStores.js';
 import { isNewerVersion } from '../../utils/versions.js';
 import { Card } from '../common/Card.js';
+import { CardColumns } from '../common/CardColumns.js';
 import { Column } from '../common/layout.js';
 import { Body } from '../common/typography.js';
-import { CardColumns } from '../training/CardColumns.js';
 import { UpdateStatus } from './UpdateStatus.js';
 import { VersionCard } from './VersionCard.js';
 

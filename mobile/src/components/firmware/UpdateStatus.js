@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { MIN_BATTERY_PERCENT } from '../../constants/firmware.js';
 import { useFirmwareCheck, useInstallation } from '../../hooks/firmwareStores.js';
 import { useLink } from '../../hooks/stores.js';
+import { getUserMessage } from '../../utils/AppError.js';
 import { formatFileSize } from '../../utils/format.js';
 import { Button } from '../common/Button.js';
 import { CheckStatus } from './CheckStatus.js';
@@ -26,7 +27,7 @@ export function UpdateStatus({ onDone }) {
     );
   }
   if (phase === 'failed') {
-    const message = error.userMessage ?? 'Something went wrong. Try again.';
+    const message = getUserMessage(error);
     const title = error.code === 'lowBattery' ? 'Update not started' : 'Update failed';
     return (
       <StatusCard isError icon={TriangleAlert} title={title} message={message}>

@@ -1,9 +1,9 @@
 import { MISS_THRESHOLD_MS } from '../../constants/exercises.js';
 import { formatVelocityBand } from '../../utils/trainingText.js';
 import { Card } from '../common/Card.js';
+import { GROW_STYLE } from '../common/layout.js';
 import { Caption } from '../common/typography.js';
 import { AccuracyGraph } from './AccuracyGraph.js';
-import { GROW_STYLE } from './CardColumns.js';
 
 export function AccuracyCard({ session }) {
   const { graph, velocityBand } = session;

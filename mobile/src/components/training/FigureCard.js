@@ -2,8 +2,8 @@ import { styled } from 'styled-components/native';
 import { colors, spacing } from '../../constants/theme.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { Card } from '../common/Card.js';
+import { GROW_STYLE } from '../common/layout.js';
 import { Display, Strong } from '../common/typography.js';
-import { GROW_STYLE } from './CardColumns.js';
 
 /** A card with one `figure` that can be read from the stool. `children` go below its `caption`. */
 export function FigureCard({ title, figure, color, caption, children }) {

@@ -3,7 +3,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { useScreenAwake } from '../../hooks/useScreenAwake.js';
 import { useStopExerciseOnLeave } from '../../hooks/useStopExerciseOnLeave.js';
 import { Button } from '../common/Button.js';
-import { CardColumns } from './CardColumns.js';
+import { CardColumns } from '../common/CardColumns.js';
 import { ExerciseFrame } from './ExerciseFrame.js';
 import { LastHitCard } from './LastHitCard.js';
 import { RunProgressCard } from './RunProgressCard.js';

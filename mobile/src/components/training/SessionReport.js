@@ -3,9 +3,9 @@ import { styled } from 'styled-components/native';
 import { colors, spacing } from '../../constants/theme.js';
 import { formatDuration } from '../../utils/format.js';
 import { formatOffset } from '../../utils/trainingText.js';
+import { CardColumns } from '../common/CardColumns.js';
 import { Caption, Strong } from '../common/typography.js';
 import { AccuracyCard } from './AccuracyCard.js';
-import { CardColumns } from './CardColumns.js';
 import { FigureCard } from './FigureCard.js';
 
 export function SessionReport({ session }) {

@@ -1,10 +1,7 @@
-import { FIRMWARE_WINDOW_CHUNKS, SHA256_BYTES } from '../../constants/protocol.js';
+import { FIRMWARE_WINDOW_CHUNKS } from '../../constants/protocol.js';
 import { getPayloadCapacity } from '../protocol/messages.js';
 import { createLinkError } from './linkErrors.js';
 import { ACK_TIMEOUT_MS } from './retryPolicy.js';
-
-/** The offset of the stream's end, which counts the hash too, must fit a `u24`. */
-export const MAX_IMAGE_BYTES = 0xffffff - SHA256_BYTES;
 
 /** Outlasts the 5 silent seconds that a phone can take to report a drop. */
 const MAX_STALLS = 6;
