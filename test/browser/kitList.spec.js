@@ -41,6 +41,18 @@ test('Rename names a character that the module cannot show', async ({ app }) => 
   await expect(app.getText(/cannot show “ö”/)).toBeVisible();
 });
 
+test('a Rename that fails keeps the typed name', async ({ app }) => {
+  await app.tap('More for kit 2');
+  await app.tap('Rename');
+  await app.getControl('Kit name', 'textbox').fill('Mine');
+  await app.radio.drop();
+
+  await app.tap('Rename');
+
+  await expect(app.getText(/module is not connected/)).toBeVisible();
+  await expect(app.getControl('Kit name', 'textbox')).toHaveValue('Mine');
+});
+
 test('Copy to slot names the kit that is lost, then copies', async ({ app }) => {
   await app.tap('More for kit 2');
   await app.tap('Copy to slot');

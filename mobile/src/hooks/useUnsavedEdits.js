@@ -23,9 +23,7 @@ export function useResolveUnsavedEdits() {
       `${kit.name} has ${formatCount(selectEditCount(kit), 'unsaved change')}.`,
     );
     if (!choice) return false;
-    return runAction(() =>
-      choice === 'save' ? slots.saveKit(kit.slot) : slots.discardEdits(kit.slot),
-    );
+    return runAction(() => (choice === 'save' ? slots.saveKit(kit) : slots.discardEdits(kit)));
   });
 }
 

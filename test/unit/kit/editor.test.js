@@ -68,6 +68,36 @@ test('a gesture is one undo step', () => {
   assert.deepEqual(simulation.getKit().edits, { 'snare.tune': 1 });
 });
 
+test('a gesture does not continue into a kit that the panel selects', async () => {
+  editor.beginGesture();
+  editor.setValue('snare.tune', 2);
+  simulation.module.selectKitOnPanel(20);
+  await simulation.clock.advance(1000);
+
+  editor.setValue('snare.tune', 7);
+
+  assert.deepEqual(simulation.getKit().edits, {});
+  assert.equal(simulation.getNotice().message, 'Not changed: the module has changed kit');
+});
+
+test('the new kit can be edited once the earlier gesture has ended', async () => {
+  const endGesture = editor.beginGesture();
+  simulation.module.selectKitOnPanel(20);
+  await simulation.clock.advance(1000);
+  endGesture();
+
+  editor.setValue('snare.tune', 7);
+
+  assert.equal(await readModuleValue('snare.tune'), 7);
+});
+
+test('choosing the edited value again ends Compare', async () => {
+  editor.setValue('snare.instrumentId', 70);
+  editor.toggleCompare();
+  editor.setValue('snare.instrumentId', 70);
+  assert.equal(await readModuleValue('snare.instrumentId'), 70);
+});
+
 test('a gesture that ends where it began keeps the redo steps', () => {
   editor.setValue('snare.decay', 10);
   editor.undo();

@@ -88,6 +88,40 @@ test('Discard restores the module and leaves nothing to reapply', async () => {
   assert.equal(simulation.app.drafts.hasEdits(simulation.getKit()), false);
 });
 
+/** Resolves to the kit as it was before a power cut, once the app has reconnected. */
+async function cutPower() {
+  await simulation.clock.advance(100);
+  const kit = simulation.getKit();
+  simulation.module.powerCycle();
+  await simulation.clock.advance(10_000);
+  return kit;
+}
+
+test('Save stores the edits that a power cut erased after the user was asked', async () => {
+  await waitFor(slots.saveKit(await cutPower()));
+  assert.equal(flash.getValues(12)['snare.tune'], 3);
+});
+
+test('Save as stores the edits that a power cut erased after the user was asked', async () => {
+  await waitFor(slots.saveKitAs(40, 'Variation', await cutPower()));
+  assert.equal(flash.getValues(40)['snare.tune'], 3);
+});
+
+test('Save leaves out the edits that were already waiting for Reapply', async () => {
+  await cutPower();
+  simulation.app.editor.setValue('snare.decay', 10);
+  await waitFor(slots.saveKit());
+  assert.equal(flash.getValues(12)['snare.tune'], 0);
+  assert.deepEqual(simulation.getKit().lostEdits, { 'snare.tune': 3 });
+});
+
+test('Discard keeps the edits that were already waiting for Reapply', async () => {
+  await cutPower();
+  simulation.app.editor.setValue('snare.decay', 10);
+  await waitFor(slots.discardEdits());
+  assert.deepEqual(simulation.getKit().lostEdits, { 'snare.tune': 3 });
+});
+
 test('Copy takes the saved kit, not the edits', async () => {
   await waitFor(slots.copyKit(12, 99));
   assert.deepEqual(flash.userKits, { 99: { name: 'Studio Maple', values: flash.getValues(12) } });

@@ -6,9 +6,12 @@ import { useResolveUnsavedEdits } from '../../hooks/useUnsavedEdits.js';
 import { formatSlot, parseKitName } from '../../utils/kitNames.js';
 import { SlotDialog } from './SlotDialog.js';
 
-/** Slot operations with their questions and messages. Each takes a kit's `{ slot, name }`. */
+/**
+ * Slot operations with their questions and messages. `saveKitAs` takes the edit buffer's state, and
+ * the others a kit's `{ slot, name }`.
+ */
 export function useSlotActions() {
-  const { slots, buffer, drafts } = useServices();
+  const { slots, buffer, drafts, notices } = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const runAction = useAction();
@@ -20,9 +23,8 @@ export function useSlotActions() {
     return `${name} in slot ${formatSlot(slot)}${edits} will be lost.`;
   }
 
-  function askForName(title, initialText, confirmLabel) {
-    const field = { label: 'Kit name', initialText, parse: parseKitName };
-    return dialogs.promptText({ title, confirmLabel, ...field });
+  function askForName(prompt) {
+    return dialogs.promptText({ ...prompt, label: 'Kit name', parse: parseKitName });
   }
 
   async function askForTarget(title, sourceSlot) {
@@ -55,19 +57,27 @@ export function useSlotActions() {
     );
   }
 
-  async function saveKitAs({ slot, name }) {
-    const targetSlot = await askForTarget('Save to which slot?', slot);
-    const newName = targetSlot && (await askForName('Name the new kit', name, 'Save'));
-    if (!newName) return;
-    await runAction(
-      () => slots.saveKitAs(targetSlot, newName, slot),
-      `Saved in slot ${formatSlot(targetSlot)}`,
-    );
+  async function saveKitAs(kit) {
+    const targetSlot = await askForTarget('Save to which slot?', kit.slot);
+    if (!targetSlot) return;
+    await askForName({
+      title: 'Name the new kit',
+      initialText: kit.name,
+      confirmLabel: 'Save',
+      async onSubmit(name) {
+        await slots.saveKitAs(targetSlot, name, kit);
+        notices.showInfo(`Saved in slot ${formatSlot(targetSlot)}`);
+      },
+    });
   }
 
-  async function renameKit({ slot, name }) {
-    const newName = await askForName('Rename kit', name, 'Rename');
-    if (newName && newName !== name) await runAction(() => slots.renameKit(slot, newName));
+  function renameKit({ slot, name }) {
+    return askForName({
+      title: 'Rename kit',
+      initialText: name,
+      confirmLabel: 'Rename',
+      onSubmit: (newName) => newName !== name && slots.renameKit(slot, newName),
+    });
   }
 
   async function resetKit(kit) {

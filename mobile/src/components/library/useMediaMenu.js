@@ -16,14 +16,14 @@ export function useMediaMenu(item) {
   const runAction = useAction();
 
   async function renameItem() {
-    const title = await dialogs.promptText({
+    await dialogs.promptText({
       title: `Rename ${KIND_NAMES[item.kind]}`,
       label: 'Title',
       initialText: item.title,
       confirmLabel: 'Rename',
       parse: (text) => parseTitle(text, { noun: 'title', maxLength: MAX_MEDIA_TITLE_LENGTH }),
+      onSubmit: (title) => title !== item.title && library.renameItem(item.id, title),
     });
-    if (title && title !== item.title) await library.renameItem(item.id, title);
   }
 
   async function deleteItem() {

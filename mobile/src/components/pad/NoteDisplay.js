@@ -52,7 +52,7 @@ export function NoteDisplay({ padId }) {
   return (
     <NoteButton
       accessibilityHint="Opens a list of notes"
-      onPress={() => dialogs.open(NoteDialog, { title, padId, instrument })}
+      onPress={() => dialogs.open(NoteDialog, { title, padId })}
     >
       {content}
     </NoteButton>

@@ -25,14 +25,15 @@ export function useSetlistActions() {
 
   async function createSetlist() {
     const prompt = { title: 'New setlist', confirmLabel: 'Create' };
-    const name = await dialogs.promptText({ ...prompt, ...NAME_FIELD });
-    if (name) await runAction(async () => openSetlist(await setlists.createSetlist(name)));
+    const onSubmit = (name) => setlists.createSetlist(name);
+    const setlistId = await dialogs.promptText({ ...prompt, ...NAME_FIELD, onSubmit });
+    if (setlistId) openSetlist(setlistId);
   }
 
   async function renameSetlist({ id, name }) {
     const prompt = { title: 'Rename setlist', confirmLabel: 'Rename', initialText: name };
-    const newName = await dialogs.promptText({ ...prompt, ...NAME_FIELD });
-    if (newName && newName !== name) await setlists.renameSetlist(id, newName);
+    const onSubmit = (newName) => newName !== name && setlists.renameSetlist(id, newName);
+    await dialogs.promptText({ ...prompt, ...NAME_FIELD, onSubmit });
   }
 
   async function deleteSetlist(setlist) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { colors, spacing } from '../../constants/theme.js';
-import { useServices } from '../../contexts/ServicesContext.js';
+import { useSubmission } from '../../hooks/useSubmission.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Column } from '../common/layout.js';
@@ -16,23 +16,8 @@ export function SignInForm({
   onSubmit,
   ...fieldProps
 }) {
-  const { notices } = useServices();
   const [text, setText] = useState(initialText);
-  const [errorMessage, setErrorMessage] = useState(null);
-  const [isBusy, setIsBusy] = useState(false);
-
-  function showError(error) {
-    if (error.userMessage) setErrorMessage(error.userMessage);
-    else notices.showError(error);
-  }
-
-  async function submitText() {
-    if (isBusy) return;
-    setIsBusy(true);
-    setErrorMessage(null);
-    await onSubmit(text).catch(showError);
-    setIsBusy(false);
-  }
+  const { submitForm, isBusy, errorMessage } = useSubmission(() => onSubmit(text));
 
   return (
     <Card title={title}>
@@ -42,14 +27,14 @@ export function SignInForm({
           value={text}
           error={errorMessage}
           onChangeText={setText}
-          onSubmitEditing={submitText}
+          onSubmitEditing={submitForm}
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
           {...fieldProps}
         />
-        <Button label={submitLabel} isBusy={isBusy} onPress={submitText} />
+        <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
       </Column>
     </Card>
   );

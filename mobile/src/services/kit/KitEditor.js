@@ -13,6 +13,8 @@ export class KitEditor {
   #drafts;
   #notices;
   #gestureCount = 0;
+  /** Whether the gesture in progress began on another kit. */
+  #isGestureStale = false;
 
   constructor({ buffer, drafts, notices }) {
     this.#buffer = buffer;
@@ -20,7 +22,9 @@ export class KitEditor {
     this.#notices = notices;
     buffer.store.subscribe((kit, previousKit) => {
       const isSameKit = kit.slot === previousKit.slot && kit.moduleId === previousKit.moduleId;
-      if (!isSameKit) this.history.clear();
+      if (isSameKit) return;
+      this.history.clear();
+      this.#isGestureStale = this.#gestureCount > 0;
     });
   }
 
@@ -30,7 +34,12 @@ export class KitEditor {
 
   /** Sends the values that differ, as one undo step named `label`. Returns whether any did. */
   applyChanges(changes, label) {
-    if (!this.#isEditable()) return false;
+    if (!this.#isEditable() || this.#isGestureStale) {
+      const { isOnline } = this.#buffer.store.getState();
+      const reason = isOnline ? 'the module has changed kit' : 'the module is offline';
+      this.#notices.showInfo(`Not changed: ${reason}`);
+      return false;
+    }
     const { values } = this.#buffer.store.getState();
     const after = this.#sendChanges(changes);
     if (countValues(after) === 0) return false;
@@ -47,6 +56,7 @@ export class KitEditor {
     return () => {
       this.#gestureCount -= 1;
       if (this.#gestureCount > 0) return;
+      this.#isGestureStale = false;
       this.#buffer.store.setState({ isGestureActive: false });
       this.history.closeStep();
       this.#drafts.flush();
@@ -98,11 +108,12 @@ export class KitEditor {
       Object.entries(changes).map(([id, value]) => [id, snapValue(PARAMETERS[id], value)]),
     );
     const differing = filterValues(snapped, (id, value) => value !== values[id]);
-    const kitChanges = filterValues(differing, (id) => PARAMETERS[id].isKitParameter);
+    const isKitParameter = (id) => PARAMETERS[id].isKitParameter;
 
-    if (countValues(kitChanges) > 0) this.#buffer.endCompare();
+    // Also for a value that the edited kit already has, which the user now expects to hear.
+    if (Object.keys(changes).some(isKitParameter)) this.#buffer.endCompare();
     if (countValues(differing) > 0) this.#buffer.setValues(differing);
     if (this.#gestureCount === 0) this.#drafts.flush();
-    return kitChanges;
+    return filterValues(differing, isKitParameter);
   }
 }

@@ -1,6 +1,12 @@
 import { createTaskQueue } from '../../utils/async.js';
+import { filterValues } from '../../utils/values.js';
 
-/** Operations on the module's kit slots. They run one at a time, and reject with an AppError. */
+/**
+ * Operations on the module's kit slots. They run one at a time, and reject with an AppError.
+ *
+ * A `kit` argument is the edit buffer's state from when the user was asked, since the module can
+ * restart or change kit while a dialog is open.
+ */
 export class SlotService {
   #link;
   #buffer;
@@ -18,29 +24,29 @@ export class SlotService {
   selectKit(slot) {
     this.#requestedSlot = slot;
     return this.#runActivity('loading', async () => {
-      if (slot === this.#requestedSlot && slot !== this.#activeSlot) await this.#link.loadKit(slot);
+      if (slot === this.#requestedSlot && slot !== this.#activeKit.slot)
+        await this.#link.loadKit(slot);
     });
   }
 
-  /** Rejects if `slot` is no longer active, as after a kit change on the module's panel. */
-  saveKit(slot = this.#activeSlot) {
-    return this.#runActivity('saving', () => this.#storeEditedKit(slot, slot));
+  /** Rejects if `kit` is no longer active, as after a kit change on the module's panel. */
+  saveKit(kit = this.#activeKit) {
+    return this.#runActivity('saving', () => this.#storeEditedKit(kit, kit.slot));
   }
 
   /** Saves the edited kit in `targetSlot` and selects it. The source slot is left as it was. */
-  saveKitAs(targetSlot, name, slot = this.#activeSlot) {
-    const { lostEdits } = this.#buffer.store.getState();
+  saveKitAs(targetSlot, name, kit = this.#activeKit) {
     return this.#replaceKit(targetSlot, async () => {
-      await this.#storeEditedKit(slot, targetSlot);
-      this.#buffer.setLostEdits(slot, lostEdits);
+      await this.#storeEditedKit(kit, targetSlot);
+      this.#buffer.setLostEdits(kit.slot, kit.lostEdits);
       await this.#link.renameKit(targetSlot, name);
     });
   }
 
-  discardEdits(slot = this.#activeSlot) {
-    return this.#replaceKit(slot, async () => {
-      if (slot === this.#activeSlot) await this.#link.loadKit(slot);
-    });
+  /** Edits that were waiting for Reapply are not among the unsaved ones, and stay. */
+  discardEdits({ slot, lostEdits } = this.#activeKit) {
+    const reloadKit = () => slot === this.#activeKit.slot && this.#link.loadKit(slot);
+    return this.#replaceKit(slot, reloadKit, lostEdits);
   }
 
   copyKit(slot, targetSlot) {
@@ -55,21 +61,25 @@ export class SlotService {
     return this.#enqueue(() => this.#link.renameKit(slot, name));
   }
 
-  get #activeSlot() {
-    return this.#buffer.store.getState().slot;
+  get #activeKit() {
+    return this.#buffer.store.getState();
   }
 
-  #storeEditedKit(slot, targetSlot) {
+  #storeEditedKit({ slot, edits }, targetSlot) {
     this.#buffer.endCompare();
+    if (slot === this.#activeKit.slot) {
+      // Sends again whatever the module has lost since the user was asked.
+      this.#buffer.setValues(filterValues(this.#activeKit.lostEdits, (id) => id in edits));
+    }
     return this.#link.saveKit(slot, targetSlot);
   }
 
-  /** Runs an operation by which the user knowingly gives up the unsaved edits of `slot`. */
-  #replaceKit(slot, operation) {
+  /** Runs an operation by which the user knowingly gives up the draft of `slot`, but `keptEdits`. */
+  #replaceKit(slot, operation, keptEdits = {}) {
     return this.#runActivity('loading', async () => {
       await operation();
-      this.#buffer.setLostEdits(slot, {});
-      if (slot === this.#activeSlot) this.#history.clear();
+      this.#buffer.setLostEdits(slot, keptEdits);
+      if (slot === this.#activeKit.slot) this.#history.clear();
     });
   }
 

@@ -12,7 +12,8 @@ const USER_MESSAGES = {
   timeout: 'The module did not answer. Move closer and try again.',
   changeTimeout: 'The module did not answer, so your change was put back.',
   malformedData: 'The module sent something Lugtone cannot read. Switch it off and on again.',
-  stateMismatch: 'The kit changed on the module just now. Check it and save again.',
+  stateMismatch:
+    'The kit changed on the module just now, so nothing was saved. Your edits are kept with their kit.',
   wrongMode: 'The module is in the middle of a firmware update. Finish that first.',
   invalidImage: 'The module rejected the firmware. Try the update again.',
   refused: 'The module refused that. Try again.',
