@@ -2,12 +2,14 @@ import { KeyboardAvoidingView, Platform, TextInput } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 
 const FADE_MS = 120;
 
-export function DialogModal({ label, isOpen, onDismiss, children }) {
+export function DialogModal({ dialogId, label, isOpen, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isGuarded = useDoubleTapGuard(dialogId);
   const margins = {
     marginHorizontal: spacing.md,
     marginTop: insets.top + spacing.md,
@@ -17,7 +19,7 @@ export function DialogModal({ label, isOpen, onDismiss, children }) {
     <ReactNativeModal
       aria-label={label}
       isVisible={isOpen}
-      onBackdropPress={onDismiss}
+      onBackdropPress={() => !isGuarded && onDismiss()}
       onBackButtonPress={onDismiss}
       onModalShow={refocusInput}
       animationIn="fadeIn"
@@ -37,7 +39,7 @@ export function DialogModal({ label, isOpen, onDismiss, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={margins.marginTop}
-        pointerEvents="box-none"
+        pointerEvents={isOpen ? 'box-none' : 'none'}
         style={CENTERED_STYLE}
       >
         {children}

@@ -20,7 +20,12 @@ export function DialogProvider({ children }) {
     <DialogContext value={dialogs}>
       {children}
       {dialog && (
-        <DialogModal label={dialog.props.title} isOpen={isOpen} onDismiss={() => dialog.close()}>
+        <DialogModal
+          dialogId={dialog.id}
+          label={dialog.props.title}
+          isOpen={isOpen}
+          onDismiss={() => dialog.close()}
+        >
           <dialog.Component key={dialog.id} {...dialog.props} onClose={dialog.close} />
         </DialogModal>
       )}

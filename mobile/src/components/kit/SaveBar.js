@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { styled } from 'styled-components/native';
@@ -6,6 +7,7 @@ import { useDialogs } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useEditHistory, useKit } from '../../hooks/stores.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import {
   selectCanSave,
@@ -14,7 +16,7 @@ import {
 } from '../../services/kit/kitSelectors.js';
 import { Button } from '../common/Button.js';
 import { IconButton, SquareButton } from '../common/IconButton.js';
-import { Row } from '../common/layout.js';
+import { Row, UNTOUCHABLE_STYLE } from '../common/layout.js';
 import { Touchable } from '../common/Touchable.js';
 import { Caption, Small } from '../common/typography.js';
 import { ChangesDialog } from './ChangesDialog.js';
@@ -31,6 +33,9 @@ export function SaveBar() {
   const isComparing = useKit((kit) => kit.isComparing);
   const canUndo = useEditHistory(({ undoSteps }) => undoSteps.length > 0) && isEditable;
   const canRedo = useEditHistory(({ redoSteps }) => redoSteps.length > 0) && isEditable;
+  const isSaving = useKit((kit) => kit.activity === 'saving');
+  // Save lies under the Done button of the instrument picker.
+  const isGuarded = useDoubleTapGuard(useIsFocused());
 
   async function saveKit() {
     if (await runAction(() => slots.saveKit())) playHaptic('success');
@@ -51,15 +56,20 @@ export function SaveBar() {
         <Small $color={isComparing ? colors.background : colors.text}>A/B</Small>
       </SquareButton>
       <Status>
-        {editCount === 0 ? (
-          <Caption>Saved</Caption>
+        {isSaving || editCount === 0 ? (
+          <Caption>{isSaving ? 'Saving…' : 'Saved'}</Caption>
         ) : (
           <CountButton onPress={() => dialogs.open(ChangesDialog, { title: 'Unsaved changes' })}>
             <Caption $color={colors.accent} $isCentered>{`${editCount} unsaved`}</Caption>
           </CountButton>
         )}
       </Status>
-      <Button label="Save" disabled={!canSave} onPress={saveKit} />
+      <Button
+        label="Save"
+        disabled={!canSave}
+        style={isGuarded ? UNTOUCHABLE_STYLE : undefined}
+        onPress={saveKit}
+      />
     </Row>
   );
 }
