@@ -75,6 +75,14 @@ test('one tap returns to the instrument that the pad had', async ({ app }) => {
   await expect.poll(() => readInstrumentName(app)).toBe('Maple Snare 14"');
 });
 
+test('the way back to the first instrument survives a rotation', async ({ app, page }) => {
+  await app.tap(/browse$/);
+  await app.tap(/^Oak Snare 13/);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.getText('Balance').waitFor();
+  await expect(app.getControl('Back to Maple Snare 14"')).toBeVisible();
+});
+
 test('the pad’s level can be set from the picker', async ({ app }) => {
   await app.tap(/browse$/);
   await app.getControl('Done').waitFor();

@@ -9,6 +9,18 @@ test('picking a note tunes the pad to it, beside the saved note', async ({ app }
   await expect.poll(() => app.readPad('snare')).toMatchObject({ tune: 2 });
 });
 
+test('the notes follow an instrument that the panel loads meanwhile', async ({ app }) => {
+  const { instrumentId } = await app.readPad('snare');
+  await app.tap(/^G3/);
+  await app.module.panelSet('snare', 'instrumentId', instrumentId + 1);
+  await expect(app.getControl('F3', 'radio')).toBeChecked();
+});
+
+test('a pad that another pad’s solo silences says so', async ({ app }) => {
+  await app.module.panelSet('kick', 'solo', true);
+  await expect(app.getText(/silent: another pad is soloed/)).toBeVisible();
+});
+
 test('an unpitched sound shows semitones only', async ({ app }) => {
   await app.tap('Crash', 'tab');
   await expect(app.getText('semitones')).toBeVisible();

@@ -1,3 +1,4 @@
+import Drum from 'lucide-react-native/icons/drum';
 import { useState } from 'react';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -10,22 +11,32 @@ import { KitBanners } from '../components/kit/KitBanners.js';
 import { InstrumentBrowser } from '../components/pad/InstrumentBrowser.js';
 import { PickerActions } from '../components/pad/PickerActions.js';
 import { TuningCard } from '../components/pad/TuningCard.js';
+import { useOriginalInstrumentId } from '../components/pad/useOriginalInstrumentId.js';
 import { PADS_BY_ID } from '../constants/pads.js';
 import { useCatalog, useKit } from '../hooks/stores.js';
 import { useLayoutSize } from '../hooks/useLayoutSize.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
+const READING_STATE = { title: 'Reading instruments' };
+const OFFLINE_STATE = {
+  icon: Drum,
+  title: 'No instruments yet',
+  message: 'They are read from the module once it is connected.',
+};
+
 export function InstrumentPickerScreen({ navigation, route }) {
   const { padId } = route.params;
   const { isTablet } = useLayoutSize();
-  const slot = useKit((kit) => kit.slot);
+  const originalId = useOriginalInstrumentId(padId);
+  const isOnline = useKit((kit) => kit.isOnline);
   const hasInstruments = useCatalog(({ instruments }) => instruments.length > 0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   useScreenAwake();
 
   const levelSlider = <ParameterSlider id={`${padId}.level`} />;
-  // Keyed by slot, so that "Back to" never offers another kit's instrument.
-  const actions = <PickerActions key={slot} padId={padId} onDone={() => navigation.goBack()} />;
+  const actions = (
+    <PickerActions padId={padId} originalId={originalId} onDone={() => navigation.goBack()} />
+  );
   const footer = (
     <>
       {/* With the keyboard open, the results need the room. */}
@@ -40,7 +51,7 @@ export function InstrumentPickerScreen({ navigation, route }) {
       onSearchFocusChange={setIsSearchFocused}
     />
   ) : (
-    <EmptyState title="Reading instruments" />
+    <EmptyState {...(isOnline ? READING_STATE : OFFLINE_STATE)} />
   );
 
   return (

@@ -1,14 +1,24 @@
 import { toAsciiPunctuation } from './text.js';
 
+/** What else drummers call a category. */
+const CATEGORY_ALIASES = new Map([
+  ['Kick', 'bass drum'],
+  ['Snare', 'drum'],
+  ['Tom', 'drum'],
+  ['Hi-hat', 'cymbal'],
+  ['Crash', 'cymbal'],
+  ['Ride', 'cymbal'],
+]);
+
 /** Returns `search(query)`: the instruments whose name or category holds every word of `query`. */
 export function createInstrumentSearch(instruments) {
   const entries = instruments.map((instrument) => ({
     instrument,
-    text: normalizeText(`${instrument.name} ${instrument.category}`),
+    text: getSearchText(instrument),
   }));
   return (query) => {
     let matches = entries;
-    for (const word of normalizeText(query).split(/\s+/)) {
+    for (const word of parseQuery(query)) {
       matches = matches.filter(({ text }) => text.includes(word));
     }
     return matches.map(({ instrument }) => instrument);
@@ -25,6 +35,18 @@ export function locateInCategory(instruments, instrument) {
     previousId: members.at(index - 1).id,
     nextId: members[(index + 1) % members.length].id,
   };
+}
+
+function getSearchText({ name, category }) {
+  return normalizeText([name, category, CATEGORY_ALIASES.get(category)].join(' '));
+}
+
+/** The words of `query`, without plural endings and with `14 inch` as `14"`. */
+function parseQuery(query) {
+  return normalizeText(query)
+    .replace(/(\d) *in(ch|ches)?\b/g, '$1"')
+    .split(/\s+/)
+    .map((word) => word.replace(/^(\w{3,}?)e?s$/, '$1'));
 }
 
 // Hyphens are dropped so that "hihat" finds "Hi-hat".

@@ -14,6 +14,10 @@ const QUERIES = {
   '14\u201d': [1, 3],
   hihat: [3],
   'hi hat': [3],
+  snares: [1, 2],
+  cymbals: [3],
+  '13 inch snare drum': [2],
+  '': [1, 2, 3],
   '.*': [],
 };
 

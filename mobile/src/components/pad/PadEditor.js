@@ -10,6 +10,7 @@ import { CompressorEditor } from '../tone/CompressorEditor.js';
 import { EqEditor } from '../tone/EqEditor.js';
 import { InstrumentStepper } from './InstrumentStepper.js';
 import { PresetButton } from './PresetButton.js';
+import { SilencedBanner } from './SilencedBanner.js';
 import { TuningCard } from './TuningCard.js';
 
 const SECTIONS = [
@@ -63,6 +64,7 @@ export function PadEditor({ padId }) {
   if (isLargeTablet) {
     return (
       <>
+        <SilencedBanner padId={padId} />
         <Panes>
           {sections.sound}
           {sections.eq}
@@ -73,6 +75,7 @@ export function PadEditor({ padId }) {
   }
   return (
     <>
+      <SilencedBanner padId={padId} />
       <Segments label="Section" options={SECTIONS} selectedId={sectionId} onSelect={setSectionId} />
       {sections[sectionId]}
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { styled } from 'styled-components/native';
 import { spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -8,11 +7,10 @@ import { getInstrumentName } from '../../utils/parameterText.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/layout.js';
 
-/** Done, and a one-tap return to the instrument that the pad had when the picker opened. */
-export function PickerActions({ padId, onDone }) {
+/** Done, and a one-tap return to the instrument `originalId`. */
+export function PickerActions({ padId, originalId, onDone }) {
   const { sounds } = useServices();
   const { value: instrumentId, disabled } = useParameter(`${padId}.instrumentId`);
-  const [originalId] = useState(instrumentId);
   const originalName = useCatalog(({ instrumentsById }) =>
     getInstrumentName(instrumentsById, originalId),
   );
