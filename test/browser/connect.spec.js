@@ -75,3 +75,17 @@ test('Reconnect restores a dropped link', async ({ app }) => {
   await app.tap('Reconnect');
   await expect(app.getText('Connected')).toBeVisible();
 });
+
+test('a failed Reconnect offers the module list, which closes when the link returns', async ({
+  app,
+}) => {
+  await app.openConnected();
+  await app.radio.drop();
+  await app.tap('Reconnect');
+  await app.tap('Choose module');
+  await expect(app.getText('Nearby modules')).toBeVisible();
+
+  await app.radio.restore();
+
+  await expect(app.getText('Connected')).toBeVisible();
+});

@@ -36,9 +36,13 @@ export async function visitScreens(app, inspect) {
     await inspect('compressor');
   }
 
+  await app.module.panelSet('snare', 'mute', true);
+  await inspect('muted');
   await app.module.powerCycle();
   await app.getControl('Reapply').waitFor();
   await inspect('lost edits');
   await app.radio.drop();
+  await app.tap('Reconnect');
+  await app.getControl('Choose module').waitFor();
   await inspect('offline');
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { MODULE_MODEL } from '../../constants/module.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useConnection, useDiscovery } from '../../hooks/stores.js';
@@ -25,6 +25,15 @@ export function ModuleList({ onConnected }) {
       discovery.startScan();
       return () => discovery.stopScan();
     }, [discovery, isConnecting]),
+  );
+
+  // The last module can also reconnect by itself, without a tap.
+  useEffect(
+    () =>
+      connection.store.subscribe(({ status }, previous) => {
+        if (status === 'connected' && previous.status !== 'connected') onConnected();
+      }),
+    [connection, onConnected],
   );
 
   function connectTo(module) {

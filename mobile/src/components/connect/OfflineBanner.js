@@ -17,6 +17,7 @@ export function OfflineBanner({ consequence }) {
   const lastModule = useConnection((state) => state.module);
   const radioState = useDiscovery((state) => state.radioState);
   const [isReconnecting, setIsReconnecting] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   async function reconnect() {
     if (!lastModule || radioState !== 'ready') {
@@ -24,7 +25,8 @@ export function OfflineBanner({ consequence }) {
       return;
     }
     setIsReconnecting(true);
-    await runAction(() => connection.connect(lastModule));
+    const isConnected = await runAction(() => connection.connect(lastModule));
+    setHasFailed(!isConnected);
     setIsReconnecting(false);
   }
 
@@ -33,6 +35,13 @@ export function OfflineBanner({ consequence }) {
   const cause = radioState === 'off' ? 'Bluetooth is off.' : 'Module offline.';
   return (
     <Banner icon={BluetoothOff} message={`${cause} ${consequence}`}>
+      {hasFailed && (
+        <Button
+          variant="link"
+          label="Choose module"
+          onPress={() => navigation.navigate('Connect')}
+        />
+      )}
       <Button
         variant="link"
         label={lastModule ? 'Reconnect' : 'Connect'}
