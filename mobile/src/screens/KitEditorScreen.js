@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Button } from '../components/common/Button.js';
 import { SplitView } from '../components/common/SplitView.js';
 import { KitMenuButton } from '../components/kit/KitMenuButton.js';
@@ -8,6 +9,7 @@ import { PadPane } from '../components/pad/PadPane.js';
 import { useDialogs } from '../contexts/DialogContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useCatalog, useKit } from '../hooks/stores.js';
+import { useBackgroundSteps } from '../hooks/useBackgroundSteps.js';
 import { useLayoutSize } from '../hooks/useLayoutSize.js';
 import { useStrikeToSelect } from '../hooks/useStrikeToSelect.js';
 import { useUnsavedEditsGuard } from '../hooks/useUnsavedEdits.js';
@@ -26,6 +28,8 @@ export function KitEditorScreen({ navigation }) {
   const hasInstruments = useCatalog(({ instruments }) => instruments.length > 0);
   useUnsavedEditsGuard();
   useStrikeToSelect();
+  const isFocused = useIsFocused();
+  useBackgroundSteps(() => [() => navigation.preload('Pad')], isFocused && !isTablet);
 
   function openPad(padId) {
     padSelection.selectPad(padId);
