@@ -7,7 +7,7 @@ import {
   importFiles,
   pickFiles,
 } from './support/library.js';
-import { seedSetlist } from './support/records.js';
+import { readRecords, seedSetlist } from './support/records.js';
 import { getSongRows, openSetlist, tapMenuItems } from './support/stage.js';
 
 async function openThreeSongs(app) {
@@ -83,6 +83,17 @@ test.describe('in a song’s chart dialog', () => {
     await pickFiles(app, createFile('Lyrics.docx', 'PK'));
     await expect(page.getByRole('dialog')).toContainText('is not a supported type');
   });
+});
+
+test('saving an unchanged song writes nothing', async ({ app }) => {
+  await openThreeSongs(app);
+  const songs = await readRecords(app, 'songs');
+
+  await app.tap(/^1\. Alpha/);
+  await app.tap('Save');
+
+  await expect(getSongRows(app)).toHaveCount(3);
+  expect(await readRecords(app, 'songs')).toEqual(expect.arrayContaining(songs));
 });
 
 test('songs are reordered by a drag and by the menu', async ({ app }) => {

@@ -14,6 +14,10 @@ function openRecordStore(page) {
   return new RecordStore({ storage });
 }
 
+export function readRecords(app, collection) {
+  return openRecordStore(app.page).readAll(collection);
+}
+
 /** Stores records with new ids, and resolves to them. The app sees them after a restart. */
 export async function seedRecords(app, collection, fieldSets) {
   const updatedAt = new Date().toISOString();
@@ -26,7 +30,7 @@ export async function seedRecords(app, collection, fieldSets) {
 
 /** Restarts the app. `songs` name their imported media by `chartTitles` and `trackTitle`. */
 export async function seedSetlist(app, name, songs) {
-  const media = await openRecordStore(app.page).readAll('media');
+  const media = await readRecords(app, 'media');
   const findMediaId = (title) => media.find((item) => item.title === title).id;
   const fieldSets = songs.map(({ chartTitles = [], trackTitle, ...fields }) => ({
     ...DEFAULT_SONG,

@@ -22,7 +22,9 @@ export function useSongEditor({ setlistId, songId }) {
   );
 
   /** Resolves to whether the song was valid and has been stored. */
-  function saveSong() {
+  async function saveSong() {
+    // A write advances `updatedAt`, which would outrank another phone's edit in a backup.
+    if (songId && !draft.isDirty) return true;
     return runAction(() => draft.save((song) => setlists.saveSong(setlistId, song)));
   }
 
