@@ -87,20 +87,23 @@ test('a reconnect in mid-song offers Load kit', async ({ app }) => {
   await expectSongOnModule(app, 2);
 });
 
-test('a kit that was reset after it was chosen loads with a notice', async ({ app }) => {
-  await app.openConnected();
-  await seedSetlist(app, 'Friday', [
-    { title: 'Song 2', kitSlot: 2, kitResetCount: 0, tempoBpm: 102 },
-  ]);
-  await app.tap('Kits', 'tab');
-  await tapMenuItems(app, 'kit 2', 'Reset to factory', 'Reset');
-  await openSetlist(app, 'Friday');
+// The count is null for a kit that was chosen before the first connection.
+for (const kitResetCount of [0, null]) {
+  test(`a reset kit loads with a notice if kitResetCount is ${kitResetCount}`, async ({ app }) => {
+    await app.openConnected();
+    await seedSetlist(app, 'Friday', [
+      { title: 'Song 2', kitSlot: 2, kitResetCount, tempoBpm: 102 },
+    ]);
+    await app.tap('Kits', 'tab');
+    await tapMenuItems(app, 'kit 2', 'Reset to factory', 'Reset');
+    await openSetlist(app, 'Friday');
 
-  await app.tap('Perform');
+    await app.tap('Perform');
 
-  await expect(app.getText(/was reset to factory/)).toBeVisible();
-  await expectSongOnModule(app, 2);
-});
+    await expect(app.getText(/was reset to factory/)).toBeVisible();
+    await expectSongOnModule(app, 2);
+  });
+}
 
 test('charts page into each other, past a damaged one', async ({ app }) => {
   await app.openOffline();

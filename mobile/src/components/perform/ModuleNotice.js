@@ -36,8 +36,8 @@ export function ModuleNotice({ song }) {
   }
   if (!hasKit) return <Banner icon={Info} message="No kit is set, so the current kit stays." />;
 
-  const wasReset =
-    song.kitResetCount !== null && resetCount !== null && resetCount !== song.kitResetCount;
-  if (!wasReset) return null;
-  return <Banner icon={Info} message="This kit was reset to factory after you chose it." />;
+  // A kit that was chosen before any connection has no count, so any reset is reported.
+  if (resetCount === null || resetCount === (song.kitResetCount ?? 0)) return null;
+  const timing = song.kitResetCount === null ? '' : ' after you chose it';
+  return <Banner icon={Info} message={`This kit was reset to factory${timing}.`} />;
 }
