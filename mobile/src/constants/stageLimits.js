@@ -10,3 +10,4 @@ export const MAX_MEDIA_BYTES = 200 * 1024 * 1024;
 export const MAX_VOLUME = 127;
 
 export const MEDIA_KIND_BY_EXTENSION = { pdf: 'pdf', mp3: 'audio', wav: 'audio', m4a: 'audio' };
+export const MEDIA_KIND_NAMES = { pdf: 'chart', audio: 'track' };

@@ -1,13 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { MAX_MEDIA_TITLE_LENGTH } from '../../constants/stageLimits.js';
+import { MAX_MEDIA_TITLE_LENGTH, MEDIA_KIND_NAMES } from '../../constants/stageLimits.js';
 import { useDialogs } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { formatCount } from '../../utils/text.js';
 import { parseTitle } from '../../utils/titles.js';
-
-const KIND_NAMES = { pdf: 'chart', audio: 'track' };
 
 /** Returns the function that offers Rename and Delete for a media item. */
 export function useMediaMenu(item) {
@@ -17,7 +15,7 @@ export function useMediaMenu(item) {
 
   async function renameItem() {
     await dialogs.promptText({
-      title: `Rename ${KIND_NAMES[item.kind]}`,
+      title: `Rename ${MEDIA_KIND_NAMES[item.kind]}`,
       label: 'Title',
       initialText: item.title,
       confirmLabel: 'Rename',
@@ -31,7 +29,7 @@ export function useMediaMenu(item) {
     const usage =
       songCount === 0 ? 'No song uses it.' : `${formatCount(songCount, 'song')} will lose it.`;
     const isConfirmed = await dialogs.confirm({
-      title: `Delete this ${KIND_NAMES[item.kind]}?`,
+      title: `Delete this ${MEDIA_KIND_NAMES[item.kind]}?`,
       message: `“${item.title}” will be deleted. ${usage}`,
       confirmLabel: 'Delete',
     });

@@ -1,5 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileMusic from 'lucide-react-native/icons/file-music';
+import { useLayoutEffect } from 'react';
+import { MEDIA_KIND_NAMES } from '../../constants/stageLimits.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useMediaItems } from '../../hooks/stageStores.js';
 import { ImportButton } from '../library/ImportButton.js';
@@ -13,12 +15,22 @@ const KIND_PROPS = {
 
 /** Picks or imports a media item of `kind`, and closes with its id. */
 export function MediaDialog({ title, kind, excludedIds = [], onClose }) {
-  const { importer } = useServices();
+  const { importer, notices } = useServices();
   const items = useMediaItems(kind);
 
+  // The Library shows the same errors, and neither should show those of the other's import.
+  useLayoutEffect(() => {
+    importer.clearErrors();
+    return () => importer.clearErrors();
+  }, [importer]);
+
   function selectSingleImport([item, ...otherItems]) {
-    const hasErrors = importer.store.getState().errors.length > 0;
-    if (item.kind === kind && otherItems.length === 0 && !hasErrors) onClose(item.id);
+    if (otherItems.length > 0 || importer.store.getState().errors.length > 0) return;
+    if (item.kind === kind) onClose(item.id);
+    else
+      notices.showInfo(
+        `“${item.title}” is in the Library, but it is not a ${MEDIA_KIND_NAMES[kind]}.`,
+      );
   }
 
   return (

@@ -44,6 +44,10 @@ export class MediaImporter {
     return items;
   }
 
+  clearErrors() {
+    this.store.setState({ errors: [] });
+  }
+
   dismissFirstError() {
     this.store.setState(({ errors }) => ({ errors: errors.slice(1) }));
   }
