@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/common/CrashBoundary.js';
+import { DoubleTapGuard } from './src/components/common/DoubleTapGuard.js';
 import { FailureView } from './src/components/common/FailureView.js';
 import { NoticeToast } from './src/components/common/NoticeToast.js';
 import { DialogProvider } from './src/components/dialogs/DialogProvider.js';
@@ -34,6 +35,7 @@ export function App({ device }) {
             <DialogProvider>
               <RootNavigator />
               <NoticeToast />
+              <DoubleTapGuard />
             </DialogProvider>
           )}
         </CrashBoundary>

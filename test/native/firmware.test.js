@@ -30,7 +30,8 @@ test('the notification channel exists before the permission prompt', async () =>
   expect(await notifications.requestPermission()).toBe(true);
 });
 
-test('a tap on the notification opens Firmware, and Install runs over Bluetooth', async () => {
+/** Resolves to the image of the update that the app has announced. */
+async function renderWithUpdate() {
   const { image, release } = createFakeRelease({
     version: '1.3.0',
     notes: 'Fixes.',
@@ -44,13 +45,34 @@ test('a tap on the notification opens Firmware, and Install runs over Bluetooth'
   jest.spyOn(fileStore, 'removeFile').mockResolvedValue();
   await renderConnectedPhoneApp();
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  return image;
+}
 
+async function tapNotification() {
   const [handleTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   act(() => handleTap());
   await advanceTime(600);
+}
+
+test('a tap on the notification opens Firmware, and Install runs over Bluetooth', async () => {
+  const image = await renderWithUpdate();
+
+  await tapNotification();
   await press('Install');
   await advanceTime(3000);
 
   expect(screen.getByText('Update complete')).toBeOnTheScreen();
   expect(phone.module.installedImage).toEqual(image);
+});
+
+test('an open dialog is cancelled when Firmware opens', async () => {
+  await renderWithUpdate();
+  await press('Settings');
+  await press(/Forget module/);
+  expect(screen.getByText('Forget')).toBeOnTheScreen();
+
+  await tapNotification();
+  await advanceTime(600);
+
+  expect(screen.queryByText('Forget')).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useDialogs } from '../contexts/DialogContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useStableCallback } from '../hooks/useStableCallback.js';
 
@@ -8,9 +9,11 @@ import { useStableCallback } from '../hooks/useStableCallback.js';
  */
 export function useFirmwareNavigation(navigationRef) {
   const { device, firmwareInstaller, firmwareNotifier } = useServices();
+  const dialogs = useDialogs();
 
   const openFirmware = useStableCallback(() => {
     if (['Firmware', 'Perform'].includes(navigationRef.getCurrentRoute().name)) return;
+    dialogs.cancel();
     navigationRef.navigate('Firmware', undefined, { pop: true });
   });
 

@@ -15,6 +15,7 @@ export function PageControls({ title, page, pageCount, isVertical, onPrevious, o
   return (
     <Bar>
       <IconButton
+        $isRepeatable
         icon={ChevronLeft}
         label="Previous page"
         disabled={!onPrevious}
@@ -32,7 +33,13 @@ export function PageControls({ title, page, pageCount, isVertical, onPrevious, o
           </Small>
         )}
       </Position>
-      <IconButton icon={ChevronRight} label="Next page" disabled={!onNext} onPress={onNext} />
+      <IconButton
+        $isRepeatable
+        icon={ChevronRight}
+        label="Next page"
+        disabled={!onNext}
+        onPress={onNext}
+      />
     </Bar>
   );
 }

@@ -33,8 +33,6 @@ export const FILL_STYLE = { flex: 1 };
 /** Adds the remaining space to the size of its content. */
 export const GROW_STYLE = { flexGrow: 1 };
 
-export const UNTOUCHABLE_STYLE = { pointerEvents: 'none' };
-
 export const Fill = styled.View`
   flex: 1;
 `;

@@ -20,6 +20,7 @@ export function StepButton({ direction, onStep, onGestureBegin, ...buttonProps }
   return (
     <IconButton
       {...buttonProps}
+      $isRepeatable
       delayLongPress={HOLD_DELAY_MS}
       onPressIn={commitPendingInput}
       onPress={() => onStep(direction)}

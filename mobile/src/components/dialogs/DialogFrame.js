@@ -1,9 +1,7 @@
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { colors, radii, spacing } from '../../constants/theme.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { Button } from '../common/Button.js';
-import { UNTOUCHABLE_STYLE } from '../common/layout.js';
 import { Title } from '../common/typography.js';
 
 /**
@@ -18,7 +16,6 @@ export function DialogFrame({
   onClose,
   children,
 }) {
-  const isGuarded = useDoubleTapGuard();
   return (
     <Panel>
       <Title role="heading" aria-level={2} numberOfLines={3}>
@@ -31,7 +28,7 @@ export function DialogFrame({
           {children}
         </ScrollView>
       )}
-      <Actions style={isGuarded ? UNTOUCHABLE_STYLE : undefined}>
+      <Actions>
         <Button variant="link" label={cancelLabel} onPress={() => onClose()} />
         {actions}
       </Actions>

@@ -2,14 +2,13 @@ import { KeyboardAvoidingView, Platform, TextInput } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
+import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
 
 const FADE_MS = 120;
 
-export function DialogModal({ dialogId, label, isOpen, onDismiss, children }) {
+export function DialogModal({ label, isOpen, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const isGuarded = useDoubleTapGuard(dialogId);
   const margins = {
     marginHorizontal: spacing.md,
     marginTop: insets.top + spacing.md,
@@ -19,7 +18,7 @@ export function DialogModal({ dialogId, label, isOpen, onDismiss, children }) {
     <ReactNativeModal
       aria-label={label}
       isVisible={isOpen}
-      onBackdropPress={() => !isGuarded && onDismiss()}
+      onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       onModalShow={refocusInput}
       animationIn="fadeIn"
@@ -33,17 +32,17 @@ export function DialogModal({ dialogId, label, isOpen, onDismiss, children }) {
       useNativeDriver={Platform.OS !== 'web'}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      style={margins}
+      style={FULL_WINDOW_STYLE}
     >
       {/* The modal's own `avoidKeyboard` does nothing on Android. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={margins.marginTop}
         pointerEvents={isOpen ? 'box-none' : 'none'}
-        style={CENTERED_STYLE}
+        style={[CENTERED_STYLE, margins]}
       >
         {children}
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </ReactNativeModal>
   );
 }
@@ -56,4 +55,5 @@ function refocusInput() {
   input?.focus();
 }
 
+const FULL_WINDOW_STYLE = { margin: 0 };
 const CENTERED_STYLE = { flex: 1, justifyContent: 'center' };

@@ -20,12 +20,7 @@ export function DialogProvider({ children }) {
     <DialogContext value={dialogs}>
       {children}
       {dialog && (
-        <DialogModal
-          dialogId={dialog.id}
-          label={dialog.props.title}
-          isOpen={isOpen}
-          onDismiss={() => dialog.close()}
-        >
+        <DialogModal label={dialog.props.title} isOpen={isOpen} onDismiss={dialogs.cancel}>
           <dialog.Component key={dialog.id} {...dialog.props} onClose={dialog.close} />
         </DialogModal>
       )}
@@ -37,9 +32,13 @@ function createDialogs() {
   const store = createStore(() => ({ dialog: null, isOpen: false }));
   let lastId = 0;
 
+  function cancel() {
+    store.getState().dialog?.close();
+  }
+
   /** Shows `<Component {...props} onClose />`. Resolves to what it passes to `onClose`. */
   function open(Component, props) {
-    store.getState().dialog?.close();
+    cancel();
     return new Promise((resolve) => {
       const id = ++lastId;
       function close(result) {
@@ -55,6 +54,7 @@ function createDialogs() {
   return {
     store,
     open,
+    cancel,
     /** Resolves to `save` or `discard`. */
     askToSave: (message) =>
       open(ChoiceDialog, { title: 'Keep your changes?', message, choices: SAVE_CHOICES }),

@@ -4,11 +4,10 @@ import { PARAMETERS } from '../../constants/parameters.js';
 import { colors, spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCatalog, useKit } from '../../hooks/stores.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { selectIsEditable } from '../../services/kit/kitSelectors.js';
 import { formatParameterValue, getFullLabel } from '../../utils/parameterText.js';
 import { Button } from '../common/Button.js';
-import { Fill, Row, UNTOUCHABLE_STYLE } from '../common/layout.js';
+import { Fill, Row } from '../common/layout.js';
 import { Body, Caption } from '../common/typography.js';
 import { DialogFrame } from '../dialogs/DialogFrame.js';
 
@@ -19,8 +18,6 @@ export function ChangesDialog({ title, onClose }) {
   const savedValues = useKit((kit) => kit.savedValues);
   const isEditable = useKit(selectIsEditable);
   const instrumentsById = useCatalog((catalog) => catalog.instrumentsById);
-  // A revert moves the next row under the finger.
-  const isGuarded = useDoubleTapGuard(edits);
 
   function renderChange({ item: id }) {
     const label = getFullLabel(PARAMETERS[id]);
@@ -50,7 +47,6 @@ export function ChangesDialog({ title, onClose }) {
       <FlatList
         data={Object.keys(edits)}
         keyExtractor={(id) => id}
-        style={isGuarded ? UNTOUCHABLE_STYLE : undefined}
         renderItem={renderChange}
         ListEmptyComponent={<Caption>The kit is just as it was saved.</Caption>}
       />

@@ -39,6 +39,7 @@ export function DiagramPad({ pad, isSelected, onPlay }) {
       />
       {isSelected && <SelectionRing style={getCircleStyle(circle, SELECTION_RING_GAP)} />}
       <Head
+        $isRepeatable
         aria-label={`Play ${pad.name}`}
         $isCymbal={pad.family === 'cymbal'}
         style={{ ...getCircleStyle(circle), borderColor: color }}

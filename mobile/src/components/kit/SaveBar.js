@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { styled } from 'styled-components/native';
@@ -7,7 +6,6 @@ import { useDialogs } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useEditHistory, useKit } from '../../hooks/stores.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import {
   selectCanSave,
@@ -16,7 +14,7 @@ import {
 } from '../../services/kit/kitSelectors.js';
 import { Button } from '../common/Button.js';
 import { IconButton, SquareButton } from '../common/IconButton.js';
-import { Row, UNTOUCHABLE_STYLE } from '../common/layout.js';
+import { Row } from '../common/layout.js';
 import { Touchable } from '../common/Touchable.js';
 import { Caption, Small } from '../common/typography.js';
 import { ChangesDialog } from './ChangesDialog.js';
@@ -34,8 +32,6 @@ export function SaveBar() {
   const canUndo = useEditHistory(({ undoSteps }) => undoSteps.length > 0) && isEditable;
   const canRedo = useEditHistory(({ redoSteps }) => redoSteps.length > 0) && isEditable;
   const isSaving = useKit((kit) => kit.activity === 'saving');
-  // Save lies under the Done button of the instrument picker.
-  const isGuarded = useDoubleTapGuard(useIsFocused());
 
   async function saveKit() {
     if (await runAction(() => slots.saveKit())) playHaptic('success');
@@ -43,8 +39,20 @@ export function SaveBar() {
 
   return (
     <Row>
-      <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={() => editor.undo()} />
-      <IconButton icon={Redo} label="Redo" disabled={!canRedo} onPress={() => editor.redo()} />
+      <IconButton
+        $isRepeatable
+        icon={Undo}
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => editor.undo()}
+      />
+      <IconButton
+        $isRepeatable
+        icon={Redo}
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => editor.redo()}
+      />
       <SquareButton
         aria-label="Compare"
         aria-pressed={isComparing}
@@ -64,12 +72,7 @@ export function SaveBar() {
           </CountButton>
         )}
       </Status>
-      <Button
-        label="Save"
-        disabled={!canSave}
-        style={isGuarded ? UNTOUCHABLE_STYLE : undefined}
-        onPress={saveKit}
-      />
+      <Button label="Save" disabled={!canSave} onPress={saveKit} />
     </Row>
   );
 }

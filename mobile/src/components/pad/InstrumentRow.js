@@ -29,6 +29,7 @@ export const InstrumentRow = memo(function InstrumentRow({ padId, instrument }) 
   return (
     <InstrumentContext value={instrument}>
       <SelectableRow
+        $isRepeatable
         isSelected={isLoaded}
         disabled={!isEditable}
         onPress={loadInstrument}

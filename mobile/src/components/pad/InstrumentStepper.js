@@ -30,6 +30,7 @@ export function InstrumentStepper({ padId }) {
     <Card title="Instrument">
       <Row>
         <IconButton
+          $isRepeatable
           icon={ChevronLeft}
           label="Previous instrument"
           disabled={disabled}
@@ -43,6 +44,7 @@ export function InstrumentStepper({ padId }) {
           </Caption>
         </BrowseButton>
         <IconButton
+          $isRepeatable
           icon={ChevronRight}
           label="Next instrument"
           disabled={disabled}

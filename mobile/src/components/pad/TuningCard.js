@@ -20,6 +20,7 @@ export function TuningCard({ padId, style }) {
         <Row>
           <NoteDisplay padId={padId} />
           <PlayButton
+            $isRepeatable
             aria-label="Play this pad"
             $color={color}
             disabled={!isOnline}

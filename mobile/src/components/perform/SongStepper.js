@@ -24,6 +24,7 @@ export function SongStepper() {
       </Row>
       <Row>
         <StageButton
+          $isRepeatable
           icon={SkipBack}
           label="Previous"
           weight={2}
@@ -31,6 +32,7 @@ export function SongStepper() {
           onPress={() => performSession.moveBy(-1)}
         />
         <StageButton
+          $isRepeatable
           isPrimary
           icon={SkipForward}
           label="Next"
