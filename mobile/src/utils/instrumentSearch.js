@@ -2,24 +2,28 @@ import { toAsciiPunctuation } from './text.js';
 
 /** What else drummers call a category. */
 const CATEGORY_ALIASES = new Map([
-  ['Kick', 'bass drum'],
-  ['Snare', 'drum'],
-  ['Tom', 'drum'],
-  ['Hi-hat', 'cymbal'],
-  ['Crash', 'cymbal'],
-  ['Ride', 'cymbal'],
+  ['Kick', ['bass', 'drum']],
+  ['Snare', ['drum']],
+  ['Tom', ['drum']],
+  ['Hi-hat', ['cymbal']],
+  ['Crash', ['cymbal']],
+  ['Ride', ['cymbal']],
 ]);
 
 /** Returns `search(query)`: the instruments whose name or category holds every word of `query`. */
 export function createInstrumentSearch(instruments) {
   const entries = instruments.map((instrument) => ({
     instrument,
-    text: getSearchText(instrument),
+    text: normalizeText(`${instrument.name} ${instrument.category}`),
+    aliases: CATEGORY_ALIASES.get(instrument.category) ?? [],
   }));
   return (query) => {
     let matches = entries;
     for (const word of parseQuery(query)) {
-      matches = matches.filter(({ text }) => text.includes(word));
+      matches = matches.filter(
+        ({ text, aliases }) =>
+          text.includes(word) || aliases.some((alias) => alias.startsWith(word)),
+      );
     }
     return matches.map(({ instrument }) => instrument);
   };
@@ -35,10 +39,6 @@ export function locateInCategory(instruments, instrument) {
     previousId: members.at(index - 1).id,
     nextId: members[(index + 1) % members.length].id,
   };
-}
-
-function getSearchText({ name, category }) {
-  return normalizeText([name, category, CATEGORY_ALIASES.get(category)].join(' '));
 }
 
 /** The words of `query`, without plural endings and with `14 inch` as `14"`. */

@@ -16,6 +16,7 @@ const QUERIES = {
   'hi hat': [3],
   snares: [1, 2],
   cymbals: [3],
+  bal: [],
   '13 inch snare drum': [2],
   '': [1, 2, 3],
   '.*': [],

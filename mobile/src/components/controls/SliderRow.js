@@ -18,10 +18,10 @@ import { ValueField } from './ValueField.js';
 /**
  * The app's one numeric control: a slider, minus and plus, and a value that can be typed.
  *
- * `range` is `{ min, max, step, scale?, unit? }`. `label` is text or elements for its row, and `name` the
- * accessible name where `label` is not enough. `onGestureBegin()` runs when a drag, hold or typing
- * starts, and returns the function to run when it ends. `isHeld` says that another control is
- * dragging the value.
+ * `range` is a constant `{ min, max, step, scale?, unit? }`. `label` is text or an element, and
+ * `name` the accessible name where `label` is not enough. `onGestureBegin()` runs when a drag, hold
+ * or typing starts, and returns the function to run when it ends. `isHeld` says that another control
+ * is dragging the value.
  */
 export function SliderRow({
   label,

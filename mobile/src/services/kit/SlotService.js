@@ -24,8 +24,8 @@ export class SlotService {
   selectKit(slot) {
     this.#requestedSlot = slot;
     return this.#runActivity('loading', async () => {
-      if (slot === this.#requestedSlot && slot !== this.#activeKit.slot)
-        await this.#link.loadKit(slot);
+      if (slot !== this.#requestedSlot || slot === this.#activeKit.slot) return;
+      await this.#link.loadKit(slot);
     });
   }
 
