@@ -63,7 +63,7 @@ export class EditingModel {
       case 'panelSelect':
         return module.selectKitOnPanel(slot);
       case 'panelEdit':
-        this.#getExpectation(module.flash.activeSlot, id).values.push(value);
+        this.#recordPanelEdit(id, value);
         return module.setValueOnPanel(id, value);
       case 'toggleSilence':
         return radio.setFaults({ isSilent: !radio.faults.isSilent });
@@ -124,6 +124,12 @@ export class EditingModel {
     }
   }
 
+  #recordPanelEdit(id, value) {
+    const expectation = this.#getExpectation(this.#simulation.module.flash.activeSlot, id);
+    expectation.values.push(value);
+    expectation.panelValue = value;
+  }
+
   #watchAcks() {
     this.#simulation.app.link.subscribe('ack', (values) => {
       const { slot, isComparing } = this.#simulation.getKit();
@@ -131,7 +137,10 @@ export class EditingModel {
       for (const [id, value] of Object.entries(values)) {
         const expectation = this.#getExpectation(slot, id);
         const index = expectation.values.indexOf(value);
-        if (index === -1) continue;
+        // A delayed ack can predate the panel edit that the module now holds.
+        const moduleValue = this.#simulation.module.kits.getValue(id);
+        const isOutdated = moduleValue !== value && moduleValue === expectation.panelValue;
+        if (index === -1 || isOutdated) continue;
         expectation.values.splice(0, index);
         expectation.isAcknowledged = true;
       }

@@ -107,6 +107,21 @@ test('Save as stores the edits that a power cut erased after the user was asked'
   assert.equal(flash.getValues(40)['snare.tune'], 3);
 });
 
+test('a queued Save does not overrule a panel edit', async () => {
+  await simulation.clock.advance(100);
+  simulation.radio.setFaults({ isSilent: true });
+  simulation.app.editor.setValue('kick.tune', 1);
+  await simulation.clock.advance(100);
+  simulation.module.setValueOnPanel('kick.tune', 0);
+  await simulation.clock.advance(100);
+
+  const saves = Promise.allSettled([slots.saveKit(), slots.saveKit()]);
+  simulation.radio.setFaults({ isSilent: false });
+  await waitFor(saves);
+
+  assert.equal(flash.getValues(12)['kick.tune'], 0);
+});
+
 test('Save leaves out the edits that were already waiting for Reapply', async () => {
   await cutPower();
   simulation.app.editor.setValue('snare.decay', 10);

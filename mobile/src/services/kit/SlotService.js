@@ -30,14 +30,16 @@ export class SlotService {
   }
 
   /** Rejects if `kit` is no longer active, as after a kit change on the module's panel. */
-  saveKit(kit = this.#activeKit) {
-    return this.#runActivity('saving', () => this.#storeEditedKit(kit, kit.slot));
+  async saveKit(kit = this.#activeKit) {
+    this.#resendLostEdits(kit);
+    await this.#runActivity('saving', () => this.#storeEditedKit(kit.slot, kit.slot));
   }
 
   /** Saves the edited kit in `targetSlot` and selects it. The source slot is left as it was. */
-  saveKitAs(targetSlot, name, kit = this.#activeKit) {
-    return this.#replaceKit(targetSlot, async () => {
-      await this.#storeEditedKit(kit, targetSlot);
+  async saveKitAs(targetSlot, name, kit = this.#activeKit) {
+    this.#resendLostEdits(kit);
+    await this.#replaceKit(targetSlot, async () => {
+      await this.#storeEditedKit(kit.slot, targetSlot);
       this.#buffer.setLostEdits(kit.slot, kit.lostEdits);
       await this.#link.renameKit(targetSlot, name);
     });
@@ -65,12 +67,14 @@ export class SlotService {
     return this.#buffer.store.getState();
   }
 
-  #storeEditedKit({ slot, edits }, targetSlot) {
+  /** Sends those of `edits` that the module has lost since the user was asked. */
+  #resendLostEdits({ slot, edits }) {
+    if (slot !== this.#activeKit.slot) return;
+    this.#buffer.setValues(filterValues(this.#activeKit.lostEdits, (id) => id in edits));
+  }
+
+  #storeEditedKit(slot, targetSlot) {
     this.#buffer.endCompare();
-    if (slot === this.#activeKit.slot) {
-      // Sends again whatever the module has lost since the user was asked.
-      this.#buffer.setValues(filterValues(this.#activeKit.lostEdits, (id) => id in edits));
-    }
     return this.#link.saveKit(slot, targetSlot);
   }
 
