@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const DialogContext = createContext(null);
 
-/** Returns `{ open, cancel, confirm, askToSave, showMenu, promptText }`. See DialogProvider. */
+/** Returns the functions that open dialogs. See `createDialogs` in DialogProvider. */
 export function useDialogs() {
   return useContext(DialogContext);
 }

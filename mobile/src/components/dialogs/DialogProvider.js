@@ -59,6 +59,13 @@ function createDialogs() {
     askToSave: (message) =>
       open(ChoiceDialog, { title: 'Keep your changes?', message, choices: SAVE_CHOICES }),
     promptText: (props) => open(TextDialog, props),
+    /** Skips `onRename` for an unchanged name, since a write counts as an edit. */
+    promptRename: ({ onRename, ...props }) =>
+      open(TextDialog, {
+        ...props,
+        confirmLabel: 'Rename',
+        onSubmit: (name) => name !== props.initialText && onRename(name),
+      }),
     confirm: ({ confirmLabel, variant = 'danger', ...props }) =>
       open(ChoiceDialog, { ...props, choices: [{ label: confirmLabel, value: true, variant }] }),
     async showMenu(props) {

@@ -6,6 +6,8 @@ import { useResolveUnsavedEdits } from '../../hooks/useUnsavedEdits.js';
 import { formatSlot, parseKitName } from '../../utils/kitNames.js';
 import { SlotDialog } from './SlotDialog.js';
 
+const NAME_FIELD = { label: 'Kit name', parse: parseKitName };
+
 /**
  * Slot operations with their questions and messages. `saveKitAs` takes the edit buffer's state, and
  * the others a kit's `{ slot, name }`.
@@ -21,10 +23,6 @@ export function useSlotActions() {
     const hasEdits = drafts.hasEdits({ moduleId: buffer.store.getState().moduleId, slot });
     const edits = hasEdits ? ', with its unsaved edits,' : '';
     return `${name} in slot ${formatSlot(slot)}${edits} will be lost.`;
-  }
-
-  function askForName(prompt) {
-    return dialogs.promptText({ ...prompt, label: 'Kit name', parse: parseKitName });
   }
 
   async function askForTarget(title, sourceSlot) {
@@ -60,7 +58,8 @@ export function useSlotActions() {
   async function saveKitAs(kit) {
     const targetSlot = await askForTarget('Save to which slot?', kit.slot);
     if (!targetSlot) return;
-    await askForName({
+    await dialogs.promptText({
+      ...NAME_FIELD,
       title: 'Name the new kit',
       initialText: kit.name,
       confirmLabel: 'Save',
@@ -72,11 +71,11 @@ export function useSlotActions() {
   }
 
   function renameKit({ slot, name }) {
-    return askForName({
+    return dialogs.promptRename({
+      ...NAME_FIELD,
       title: 'Rename kit',
       initialText: name,
-      confirmLabel: 'Rename',
-      onSubmit: (newName) => newName !== name && slots.renameKit(slot, newName),
+      onRename: (newName) => slots.renameKit(slot, newName),
     });
   }
 

@@ -14,13 +14,12 @@ export function useMediaMenu(item) {
   const runAction = useAction();
 
   async function renameItem() {
-    await dialogs.promptText({
+    await dialogs.promptRename({
       title: `Rename ${MEDIA_KIND_NAMES[item.kind]}`,
       label: 'Title',
       initialText: item.title,
-      confirmLabel: 'Rename',
       parse: (text) => parseTitle(text, { noun: 'title', maxLength: MAX_MEDIA_TITLE_LENGTH }),
-      onSubmit: (title) => title !== item.title && library.renameItem(item.id, title),
+      onRename: (title) => library.renameItem(item.id, title),
     });
   }
 

@@ -31,9 +31,12 @@ export function useSetlistActions() {
   }
 
   async function renameSetlist({ id, name }) {
-    const prompt = { title: 'Rename setlist', confirmLabel: 'Rename', initialText: name };
-    const onSubmit = (newName) => newName !== name && setlists.renameSetlist(id, newName);
-    await dialogs.promptText({ ...prompt, ...NAME_FIELD, onSubmit });
+    await dialogs.promptRename({
+      ...NAME_FIELD,
+      title: 'Rename setlist',
+      initialText: name,
+      onRename: (newName) => setlists.renameSetlist(id, newName),
+    });
   }
 
   async function deleteSetlist(setlist) {
